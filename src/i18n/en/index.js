@@ -1,0 +1,3 @@
+import { invalid } from './invalid';
+
+export const en = { invalid };

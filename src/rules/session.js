@@ -1,0 +1,107 @@
+import * as v from 'valibot';
+import { dayOf, daysBetween, instantOf, shiftDay, timeOf } from './days';
+import {
+  amount,
+  day,
+  longText,
+  minutes,
+  optional,
+  required,
+  wholeNumber,
+} from './fields';
+
+export const MINUTE = 60_000;
+export const MODES = ['inPerson', 'video', 'phone'];
+export const STATUSES = ['scheduled', 'completed', 'cancelled', 'noShow'];
+export const REPEAT_WEEKS = [0, 1, 2, 4];
+const MAX_REPEATS = 52;
+
+export const noteRules = v.object({ notes: optional(longText) });
+
+/** The fields that decide when a booking falls. */
+export const timingRules = v.object({
+  day,
+  time: v.string(),
+  durationMin: minutes,
+  repeat: v.variant('weeks', [
+    v.object({ weeks: v.literal(0) }),
+    v.object({
+      weeks: v.picklist(REPEAT_WEEKS.slice(1)),
+      times: wholeNumber(2, MAX_REPEATS, 'repeatTimes'),
+    }),
+  ]),
+});
+
+export const sessionRules = v.object({
+  clientId: required(v.string(), 'clientRequired'),
+  ...timingRules.entries,
+  mode: v.picklist(MODES),
+  fee: required(amount, 'feeRequired'),
+  ...noteRules.entries,
+});
+
+export const endOf = ({ startAt, durationMin }) =>
+  startAt + durationMin * MINUTE;
+
+export const overlap = (a, b) =>
+  a.status !== 'cancelled' &&
+  b.status !== 'cancelled' &&
+  a.startAt < endOf(b) &&
+  b.startAt < endOf(a);
+
+/** Each start of a booking, at the same time on the wall clock. */
+export function startsOf({
+  day: firstDay,
+  time,
+  repeat: { weeks, times = 1 },
+}) {
+  return Array.from({ length: times }, (_, i) =>
+    instantOf(shiftDay(firstDay, i * weeks * 7), time),
+  );
+}
+
+/**
+ * What an edit of `edited` makes of a session in its series. Only what the edit
+ * changed carries over, so a session keeps its own fee or hour otherwise.
+ */
+export function followEdit(session, edited, fields) {
+  const days = daysBetween(dayOf(edited.startAt), fields.day);
+  const newTime = fields.time !== timeOf(edited.startAt);
+  const follow = name =>
+    (fields[name] === edited[name] ? session : fields)[name];
+  return {
+    startAt:
+      days === 0 && !newTime
+        ? session.startAt
+        : instantOf(
+            shiftDay(dayOf(session.startAt), days),
+            newTime ? fields.time : timeOf(session.startAt),
+          ),
+    clientId: fields.clientId,
+    durationMin: follow('durationMin'),
+    mode: follow('mode'),
+    fee: follow('fee'),
+  };
+}
+
+/** Why deleting "this and later" leaves a later session, or null if it goes. */
+export function reasonToSpare(session) {
+  const reasons = {
+    outcome: session.status !== 'scheduled',
+    notes: session.notes,
+    payments: session.paymentCount,
+    attachments: session.attachmentCount,
+    draft: session.draftCount,
+  };
+  return Object.keys(reasons).find(name => reasons[name]) ?? null;
+}
+
+/** The first coming week in which this session's weekday is not yet booked. */
+export function nextFreeDay(session, upcoming, now) {
+  const booked = new Set(upcoming.map(({ startAt }) => dayOf(startAt)));
+  let next = dayOf(session.startAt);
+  do {
+    next = shiftDay(next, 7);
+  } while (booked.has(next) || instantOf(next, timeOf(session.startAt)) < now);
+  return next;
+}
