@@ -1,0 +1,157 @@
+import { selectAttachments } from '../../db/attachments';
+import { deleteRow, insertRows, selectRow } from '../../db/rows';
+import { t } from '../../i18n';
+import { Failure } from '../../ports/Failure';
+import {
+  MAX_ATTACHMENTS,
+  MAX_ATTACHMENT_BYTES,
+  typeOf,
+  viewerFileName,
+} from '../../rules/attachment';
+import { dayOf, timeOf } from '../../rules/days';
+import { newId } from '../ids';
+import { createPace } from '../pace';
+import { CHUNK_BYTES } from '../sealing';
+
+async function checkRoom(sql, sessionId) {
+  await selectRow(sql, 'sessions', sessionId);
+  if ((await selectAttachments(sql, sessionId)).length >= MAX_ATTACHMENTS) {
+    throw new Failure('tooManyAttachments');
+  }
+}
+
+export function createAttachments({
+  db,
+  device,
+  changes,
+  cabinet,
+  scratch,
+  jobs,
+}) {
+  const { files } = device;
+
+  function nameFor(source, { name }, now) {
+    if (source === 'camera') {
+      return t('attachments.photoName', { day: dayOf(now), time: timeOf(now) });
+    }
+    return name?.trim() ? name : t('attachments.unnamed');
+  }
+
+  /** The file is whole before its row exists; a file left without one is swept. */
+  async function store({ source, sessionId }, picked, { signal, onProgress }) {
+    const sizeBytes = await files.size(picked.path);
+    if (!sizeBytes || sizeBytes > MAX_ATTACHMENT_BYTES) {
+      throw new Failure(sizeBytes ? 'tooLarge' : 'fileEmpty');
+    }
+    const pace = createPace(device, signal);
+    const { localPath, fileKey, write, end } = await cabinet.create();
+    let mimeType;
+    for (let done = 0; done < sizeBytes; done += CHUNK_BYTES) {
+      onProgress?.({ done, total: sizeBytes });
+      await pace();
+      const bytes = await files.read(
+        picked.path,
+        done,
+        Math.min(CHUNK_BYTES, sizeBytes - done),
+      );
+      mimeType = mimeType ?? typeOf(picked, bytes);
+      await write(bytes);
+    }
+    await end();
+    return changes.commit(async (sql, createdAt) => {
+      await checkRoom(sql, sessionId);
+      const id = newId(device);
+      const kind = mimeType.startsWith('image/') ? 'image' : 'file';
+      const fileName = nameFor(source, picked, createdAt);
+      await insertRows(sql, 'attachments', [
+        {
+          id,
+          sessionId,
+          kind,
+          fileName,
+          mimeType,
+          sizeBytes,
+          localPath,
+          fileKey,
+          createdAt,
+        },
+      ]);
+      return id;
+    });
+  }
+
+  /** A lock leaves the pick unsettled, to be attached after the next unlock. */
+  async function finish(pick, { signal: cancel, onProgress } = {}) {
+    // Waited for outside the job, so that an open picker cannot hold up a lock.
+    await Promise.allSettled([pick.file]);
+    return jobs.run(async signal => {
+      let interrupted = false;
+      try {
+        const picked = await pick.file;
+        return (
+          picked &&
+          (await cabinet.hold(() =>
+            store(pick, picked, { signal, onProgress }),
+          ))
+        );
+      } catch (error) {
+        interrupted = error.code === 'cancelled' && !cancel?.aborted;
+        throw error;
+      } finally {
+        if (!interrupted) {
+          await scratch.settle(pick);
+        }
+      }
+    }, cancel);
+  }
+
+  async function view(id, { signal, onProgress }) {
+    const attachment = await db.read(sql => selectRow(sql, 'attachments', id));
+    const pace = createPace(device, signal);
+    const reader = await cabinet.open(attachment);
+    const folder = await scratch.newViewFolder();
+    const path = `${folder}/${viewerFileName(attachment)}`;
+    const onClose = () => scratch.remove(folder);
+    try {
+      let done = 0;
+      for (let bytes; (bytes = await reader.next()); done += bytes.length) {
+        onProgress?.({ done, total: attachment.sizeBytes });
+        await files.append(path, bytes);
+        await pace();
+      }
+      await device.viewer.open(path, {
+        name: attachment.fileName,
+        mimeType: attachment.mimeType,
+        onClose,
+      });
+    } catch (error) {
+      await onClose();
+      throw error;
+    }
+  }
+
+  const waiting = scratch.unsettledPicks().filter(({ sessionId }) => sessionId);
+
+  return {
+    /** Picks from 'camera', 'gallery' or 'file'. Gives the new id, or null for no pick. */
+    async attach(sessionId, source, options) {
+      await db.read(sql => checkRoom(sql, sessionId));
+      return finish(
+        scratch.pick(source, { maxBytes: MAX_ATTACHMENT_BYTES, sessionId }),
+        options,
+      );
+    },
+
+    /** Attaches what was picked while the app was locked; a promise for each. */
+    resume: () => waiting.splice(0).map(pick => finish(pick)),
+
+    open: (id, { signal: cancel, onProgress } = {}) =>
+      jobs.run(signal => view(id, { signal, onProgress }), cancel),
+
+    remove: id =>
+      jobs.run(async () => {
+        await changes.commit(sql => deleteRow(sql, 'attachments', id));
+        await cabinet.sweep();
+      }),
+  };
+}

@@ -1,0 +1,128 @@
+import {
+  countClientRecords,
+  insertClients,
+  selectClient,
+  selectOwingIds,
+  selectTags,
+  sumOwing,
+  updateArchived,
+  updateClient,
+} from '../db/clients';
+import { resettle } from '../db/ledger';
+import { deleteRow, updateRow } from '../db/rows';
+import { selectUpcoming } from '../db/sessions';
+import { nameSignature, phoneSignature } from '../rules/namesakes';
+import { newId } from './ids';
+
+const LOOKALIKES_READ = 100;
+
+export const newClient = (device, fields, now) => ({
+  id: newId(device),
+  archived: false,
+  ...fields,
+  createdAt: now,
+  updatedAt: now,
+});
+
+async function upcomingAtOtherFee(sql, clientId, fee, now) {
+  const upcoming = await selectUpcoming(sql, clientId, now);
+  return upcoming.filter(
+    session => session.status === 'scheduled' && session.fee !== fee,
+  );
+}
+
+export function createClients({ db, device, changes, search, cabinet, jobs }) {
+  async function sharing(signature, signatureOf, id) {
+    if (!signature) {
+      return null;
+    }
+    const { clients } = await search.find(signature, {
+      includeArchived: true,
+      limit: LOOKALIKES_READ,
+    });
+    return (
+      clients.find(
+        other => other.id !== id && signatureOf(other) === signature,
+      ) ?? null
+    );
+  }
+
+  return {
+    get: id => db.read(sql => selectClient(sql, id)),
+    tags: () => db.read(selectTags),
+    countRecords: id => db.read(sql => countClientRecords(sql, id)),
+
+    /** Another client with this name, and another with this number, or nulls. */
+    lookalikes: async ({ id, fullName, phone }) => ({
+      sameName: await sharing(
+        nameSignature(fullName),
+        other => nameSignature(other.fullName),
+        id,
+      ),
+      samePhone: await sharing(
+        phoneSignature(phone),
+        other => phoneSignature(other.phone),
+        id,
+      ),
+    }),
+
+    /** The clients who owe most, how many owe in all, and the `amount`. */
+    async owing(limit) {
+      const ids = await db.read(sql => selectOwingIds(sql, limit));
+      return {
+        ...(await db.read(sumOwing)),
+        clients: await search.rowsFor(ids),
+      };
+    },
+
+    /** How many coming sessions a new default fee could be given to. */
+    countToReprice: (id, fee) =>
+      db.read(
+        async sql =>
+          (await upcomingAtOtherFee(sql, id, fee, device.clock.now())).length,
+      ),
+
+    add: (fields, { draftId } = {}) =>
+      changes.commit(
+        async (sql, now) => {
+          const client = newClient(device, fields, now);
+          await insertClients(sql, [client]);
+          return selectClient(sql, client.id);
+        },
+        { draftId, saved: search.put },
+      ),
+
+    edit: (id, fields, { draftId, reprice } = {}) =>
+      changes.commit(
+        async (sql, updatedAt) => {
+          if (reprice) {
+            const fee = fields.defaultFee;
+            for (const session of await upcomingAtOtherFee(
+              sql,
+              id,
+              fee,
+              updatedAt,
+            )) {
+              await updateRow(sql, 'sessions', session.id, { fee, updatedAt });
+            }
+            await resettle(sql, id);
+          }
+          return updateClient(sql, id, { ...fields, updatedAt });
+        },
+        { draftId, saved: search.put },
+      ),
+
+    setArchived: (id, archived) =>
+      changes.commit((sql, now) => updateArchived(sql, id, archived, now), {
+        saved: search.put,
+      }),
+
+    remove: id =>
+      jobs.run(async () => {
+        await changes.commit(sql => deleteRow(sql, 'clients', id), {
+          saved: () => search.remove(id),
+        });
+        await cabinet.sweep();
+      }),
+  };
+}

@@ -1,0 +1,36 @@
+import { Failure } from '../ports/Failure';
+
+/**
+ * Work that spans several transactions or files. Locking asks each job to stop
+ * through its signal, and waits for it before the database closes.
+ */
+export function createJobs() {
+  const running = new Map();
+  let stopped = false;
+
+  return {
+    /** Runs `work(signal)`; the signal also follows the user's `cancel` signal. */
+    async run(work, cancel) {
+      if (stopped) {
+        throw new Failure('locked');
+      }
+      const controller = new AbortController();
+      cancel?.addEventListener('abort', () => controller.abort());
+      if (cancel?.aborted) {
+        controller.abort();
+      }
+      const result = work(controller.signal);
+      running.set(controller, result);
+      try {
+        return await result;
+      } finally {
+        running.delete(controller);
+      }
+    },
+    async stop() {
+      stopped = true;
+      running.forEach((_, controller) => controller.abort());
+      await Promise.allSettled([...running.values()]);
+    },
+  };
+}
