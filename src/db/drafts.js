@@ -9,7 +9,7 @@ export async function replaceDraft(
     entryId = null,
     sessionId = null,
     paymentId = null,
-  } = params;
+  } = { ...params, ...(typed.clientId && { clientId: typed.clientId }) };
   await deleteRow(sql, 'drafts', id);
   await insertRows(sql, 'drafts', [
     {
@@ -37,7 +37,7 @@ export async function selectDrafts(sql) {
     `SELECT d.id, form, params, coalesce(fullName, typed ->> 'fullName') AS fullName
       FROM drafts d
       LEFT JOIN sessions s ON s.id = d.sessionId
-      LEFT JOIN clients c ON c.id = coalesce(typed ->> 'clientId', d.clientId, s.clientId)
+      LEFT JOIN clients c ON c.id = coalesce(d.clientId, s.clientId)
       ORDER BY d.updatedAt DESC`,
   );
   return rows.map(row => ({ ...row, params: JSON.parse(row.params) }));

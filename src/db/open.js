@@ -15,7 +15,7 @@ const PRAGMAS = [
 
 /** Opens the encrypted file, brings it up to date and returns its queue. */
 export async function openDatabase(driver, path, key, migrations = MIGRATIONS) {
-  if (!/^[0-9a-f]{96}$/.test(key)) {
+  if (!/^[0-9a-f]{64}$/.test(key)) {
     throw new Failure('keyMissing');
   }
   const db = createQueue(await driver.open(path, key));

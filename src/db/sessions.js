@@ -50,12 +50,10 @@ export const countSessions = (sql, clientId) =>
     clientId,
   ]);
 
-export const selectClientSessionsIn = (sql, clientId, { from, until }) =>
-  sql.all(
-    `SELECT * FROM sessions WHERE clientId = ? AND startAt >= ? AND startAt < ?
-      ORDER BY startAt, id`,
-    [clientId, from, until],
-  );
+export const selectClientSessions = (sql, clientId) =>
+  sql.all('SELECT * FROM sessions WHERE clientId = ? ORDER BY startAt, id', [
+    clientId,
+  ]);
 
 export const selectPreviousNote = (sql, { clientId, startAt }) =>
   sql.one(

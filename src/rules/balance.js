@@ -5,6 +5,9 @@ export const isCharged = ({ status }) =>
 
 export const feeDue = session => (isCharged(session) ? session.fee : 0);
 
+const spareOn = ({ status, fee, paid }) =>
+  Math.max(paid - (status === 'cancelled' ? 0 : fee), 0);
+
 /**
  * The client's `balance` (negative for credit) and what is still `owed` on each
  * session of the ledger. A session's own payments count first; spare money then
@@ -15,8 +18,7 @@ export function settle(ledger) {
   let spare = 0;
   for (const session of ledger) {
     balance += feeDue(session) - session.paid;
-    const kept = session.status === 'cancelled' ? 0 : session.fee;
-    spare += Math.max(session.paid - kept, 0);
+    spare += spareOn(session);
   }
   const owed = ledger.map(session => {
     const unpaid = Math.max(feeDue(session) - session.paid, 0);
@@ -27,11 +29,23 @@ export function settle(ledger) {
   return { balance, owed };
 }
 
-/** What a payment in full would be, ahead of the session or after it. */
-export const leftToPay = session =>
-  session.status === 'scheduled'
-    ? Math.max(session.fee - session.paid, 0)
-    : session.owed;
+/**
+ * A settled session's money: what is `left` to pay, ahead of it or after it; how
+ * much other sessions' spare money has `covered`; and its own `spare` money.
+ */
+export const accountOf = session => ({
+  left:
+    session.status === 'scheduled'
+      ? Math.max(session.fee - session.paid, 0)
+      : session.owed,
+  covered: Math.max(feeDue(session) - session.paid - session.owed, 0),
+  spare: spareOn(session),
+});
+
+export const isPaid = session =>
+  session.status !== 'cancelled' &&
+  session.fee > 0 &&
+  accountOf(session).left === 0;
 
 /**
  * Shares one sum among a settled ledger's oldest unpaid sessions, as

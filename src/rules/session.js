@@ -9,12 +9,14 @@ import {
   required,
   wholeNumber,
 } from './fields';
+import { amountAsTyped } from './money';
 
 export const MINUTE = 60_000;
 export const MODES = ['inPerson', 'video', 'phone'];
-export const STATUSES = ['scheduled', 'completed', 'cancelled', 'noShow'];
+export const OUTCOMES = ['completed', 'cancelled', 'noShow'];
 export const REPEAT_WEEKS = [0, 1, 2, 4];
 const MAX_REPEATS = 52;
+const USUAL_REPEATS = 10;
 
 export const noteRules = v.object({ notes: optional(longText) });
 
@@ -39,6 +41,26 @@ export const sessionRules = v.object({
   fee: required(amount, 'feeRequired'),
   ...noteRules.entries,
 });
+
+export const sessionAsTyped = session => ({
+  clientId: session.clientId ?? '',
+  day: dayOf(session.startAt),
+  time: timeOf(session.startAt),
+  durationMin: String(session.durationMin),
+  repeat: { weeks: 0, times: String(USUAL_REPEATS) },
+  mode: session.mode ?? MODES[0],
+  fee: amountAsTyped(session.fee),
+  notes: session.notes ?? '',
+});
+
+/** Where a new booking starts out: the coming hour today, and the morning on other days. */
+export function likelyStart(chosenDay, now) {
+  const hour =
+    chosenDay === dayOf(now)
+      ? Math.min(Math.max(new Date(now).getHours() + 1, 9), 23)
+      : 9;
+  return instantOf(chosenDay, `${String(hour).padStart(2, '0')}:00`);
+}
 
 export const endOf = ({ startAt, durationMin }) =>
   startAt + durationMin * MINUTE;

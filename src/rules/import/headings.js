@@ -44,13 +44,11 @@ export const NAME_FIELDS = [
 ];
 
 const PATTERNS = COLUMN_FIELDS.flatMap(field =>
-  [HEADINGS[field]]
-    .flat()
-    .map((pattern, preference) => ({
-      field,
-      preference,
-      pattern: new RegExp(`^(?:${pattern})$`),
-    })),
+  [HEADINGS[field]].flat().map((pattern, preference) => ({
+    field,
+    preference,
+    pattern: new RegExp(`^(?:${pattern})$`),
+  })),
 );
 
 /** The `{ field, preference }` that a heading stands for, if any. */
