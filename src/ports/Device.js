@@ -33,9 +33,8 @@
  *
  * sql
  *   open(path, keyHex)      a connection to the SQLCipher file at a `files`
- *                           path, created when absent, under a raw 256-bit key
- *                           and 128-bit salt; rejects with 'notEncrypted' if
- *                           it cannot encrypt
+ *                           path, created when absent, under a raw 256-bit key;
+ *                           rejects with 'notEncrypted' if it cannot encrypt
  *     execute(sql, params)  the rows of one statement, as objects; rejects with
  *                           an error whose `code` is SQLite's result number
  *     close()
@@ -72,8 +71,8 @@
  *                           copy at `path`, whose folder exists, and gives
  *                           { name, mimeType } (either may be null), or null
  *                           when the user backs out. Rejects with 'accessDenied',
- *                           'noCamera', or 'tooLarge' where it can tell before
- *                           copying; the caller still measures the copy.
+ *                           'noCamera', 'fileUnreadable', or 'tooLarge' where it
+ *                           can tell early; the caller still measures the copy.
  *   sweep()                 removes copies that the system pickers left behind;
  *                           never called while a picker is open
  *
@@ -96,6 +95,7 @@
  * dial(number)              opens the dialer; digits with an optional leading +
  * openAppSettings()         the system's page for Alcove's permissions
  * hideSplash()
+ * restart()                 starts the app's JavaScript afresh
  *
  * locale()                  sync; { tag: 'en-GB', region: 'GB', currency: 'GBP',
  *                           uses24Hour, weekStart: 0 (Sunday) to 6,

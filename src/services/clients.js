@@ -32,39 +32,25 @@ async function upcomingAtOtherFee(sql, clientId, fee, now) {
 }
 
 export function createClients({ db, device, changes, search, cabinet, jobs }) {
-  async function sharing(signature, signatureOf, id) {
-    if (!signature) {
-      return null;
-    }
-    const { clients } = await search.find(signature, {
-      includeArchived: true,
-      limit: LOOKALIKES_READ,
-    });
-    return (
-      clients.find(
-        other => other.id !== id && signatureOf(other) === signature,
-      ) ?? null
-    );
-  }
-
   return {
     get: id => db.read(sql => selectClient(sql, id)),
     tags: () => db.read(selectTags),
     countRecords: id => db.read(sql => countClientRecords(sql, id)),
 
-    /** Another client with this name, and another with this number, or nulls. */
-    lookalikes: async ({ id, fullName, phone }) => ({
-      sameName: await sharing(
-        nameSignature(fullName),
-        other => nameSignature(other.fullName),
-        id,
-      ),
-      samePhone: await sharing(
-        phoneSignature(phone),
-        other => phoneSignature(other.phone),
-        id,
-      ),
-    }),
+    /** A client other than `id` whose 'fullName' or 'phone' is what was typed, or null. */
+    async lookalike(field, typed, id) {
+      const signatureOf = field === 'phone' ? phoneSignature : nameSignature;
+      const signature = signatureOf(typed);
+      const { clients } = await search.find(signature, {
+        includeArchived: true,
+        limit: signature ? LOOKALIKES_READ : 0,
+      });
+      return (
+        clients.find(
+          other => other.id !== id && signatureOf(other[field]) === signature,
+        ) ?? null
+      );
+    },
 
     /** The clients who owe most, how many owe in all, and the `amount`. */
     async owing(limit) {

@@ -14,10 +14,22 @@ import {
   selectUpcoming,
 } from '../db/sessions';
 import { dayOf, daysOfMonth, spanOf } from '../rules/days';
-import { nextFreeDay } from '../rules/session';
+import { likelyStart, nextFreeDay, sessionAsTyped } from '../rules/session';
+
+async function readInFull(sql, id) {
+  const session = await selectRow(sql, 'sessions', id);
+  return {
+    ...session,
+    client: await selectClient(sql, session.clientId),
+    payments: await selectPayments(sql, id),
+    attachments: await selectAttachments(sql, id),
+    previous: await selectPreviousNote(sql, session),
+    later: session.seriesId ? await selectLaterInSeries(sql, session) : [],
+  };
+}
 
 /** Reading sessions: by day, by month, by client, or one in full. */
-export function createDiary({ db, device: { clock } }) {
+export function createDiary({ db, device: { clock }, settings }) {
   return {
     onDay: day => db.read(sql => selectSessionsIn(sql, spanOf(day))),
 
@@ -54,27 +66,39 @@ export function createDiary({ db, device: { clock } }) {
         };
       }),
 
-    session: id =>
-      db.read(async sql => {
-        const session = await selectRow(sql, 'sessions', id);
-        return {
-          ...session,
-          client: await selectClient(sql, session.clientId),
-          payments: await selectPayments(sql, id),
-          attachments: await selectAttachments(sql, id),
-          previous: await selectPreviousNote(sql, session),
-          later: await selectLaterInSeries(sql, session),
-        };
-      }),
+    session: id => db.read(sql => readInFull(sql, id)),
 
-    dayToBookNext: session =>
+    /** What the session form opens with, to edit a session, follow one, or book anew. */
+    formStart: ({ sessionId, bookNext, clientId, day }) =>
       db.read(async sql => {
         const now = clock.now();
-        return nextFreeDay(
-          session,
-          await selectUpcoming(sql, session.clientId, now),
-          now,
-        );
+        if (!sessionId) {
+          const fee = clientId
+            ? ((await selectClient(sql, clientId)).defaultFee ?? 0)
+            : null;
+          const durationMin = settings.current().defaultDurationMin;
+          return {
+            initial: sessionAsTyped({
+              clientId,
+              startAt: likelyStart(day ?? dayOf(now), now),
+              durationMin,
+              fee,
+            }),
+          };
+        }
+        const session = await readInFull(sql, sessionId);
+        if (!bookNext) {
+          return { editing: session, initial: sessionAsTyped(session) };
+        }
+        const next = sessionAsTyped({
+          ...session,
+          fee: session.client.defaultFee ?? session.fee,
+          notes: null,
+        });
+        const upcoming = await selectUpcoming(sql, session.clientId, now);
+        return {
+          initial: { ...next, day: nextFreeDay(session, upcoming, now) },
+        };
       }),
   };
 }

@@ -3,6 +3,8 @@ import { selectLastMethod } from '../db/payments';
 import { deleteRow, insertRows, selectRow, updateRow } from '../db/rows';
 import { Failure } from '../ports/Failure';
 import { splitPayment } from '../rules/balance';
+import { dayOf } from '../rules/days';
+import { METHODS } from '../rules/payment';
 import { newId } from './ids';
 
 export function createPayments({ db, device, changes }) {
@@ -23,7 +25,14 @@ export function createPayments({ db, device, changes }) {
   return {
     get: id => db.read(sql => selectRow(sql, 'payments', id)),
     ledger: clientId => db.read(sql => selectLedger(sql, clientId)),
-    lastMethod: clientId => db.read(sql => selectLastMethod(sql, clientId)),
+
+    /** The payment that a form starts from: this amount, today, the way the client last paid. */
+    likely: async (clientId, amount) => ({
+      amount: amount > 0 ? amount : null,
+      paidOn: dayOf(device.clock.now()),
+      method:
+        (await db.read(sql => selectLastMethod(sql, clientId))) ?? METHODS[0],
+    }),
 
     add: (sessionId, fields, options) =>
       changes.commit(

@@ -1,5 +1,6 @@
 import { createAttachments } from './attachments';
 import { createCabinet } from './attachments/cabinet';
+import { createBackup } from './backup';
 import { createChanges } from './changes';
 import { createClients } from './clients';
 import { createDiary } from './diary';
@@ -8,6 +9,7 @@ import { createEntries } from './entries';
 import { createImporter } from './importer';
 import { createJobs } from './jobs';
 import { createPayments } from './payments';
+import { createExports } from './pdf';
 import { createSearch } from './search';
 import { createSessions } from './sessions';
 import { createSettings } from './settings';
@@ -44,6 +46,8 @@ export async function openPractice(given) {
     sessions: createSessions(parts),
     payments: createPayments(parts),
     attachments: createAttachments(parts),
+    exports: createExports(parts),
+    backup: createBackup(parts),
 
     /** Keeps what was typed, lets writes in flight finish, and forgets the rest. */
     async close() {

@@ -1,3 +1,5 @@
+const SALT_BYTES = 16;
+
 /**
  * Runs `act` again and again from the present state, killing the app after 0, 1,
  * 2… changes to the disk until it gets through. After each relaunch, `check` is
@@ -17,14 +19,17 @@ export async function cutAtEveryWrite(
       if (changes++ < allowed) {
         return;
       }
-      // Every other cut also tears the write that it interrupts.
+      // Every other cut also tears the write that it interrupts. The salt is the
+      // same before and after, so no tear can change it.
       if (
         changes === allowed + 1 &&
         allowed % 2 &&
         kind === 'write' &&
         phone.disk.files.has(path)
       ) {
-        phone.disk.read(path, offset, length / 2).fill(0xa5);
+        phone.disk
+          .read(path, offset, length / 2)
+          .fill(0xa5, offset === 0 ? SALT_BYTES : 0);
       }
       throw new Error('Power cut');
     };

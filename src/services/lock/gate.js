@@ -21,6 +21,7 @@ const BLOCKS_OPENING = [
 export function createGate({ device, backupStore, show, report }) {
   const { clock, lifecycle, screenLock } = device;
   const scratch = createScratch(device);
+  const { timeZone } = device.locale();
   let state = { status: 'locked' };
   let closing = Promise.resolve();
   let promptOnReturn = true;
@@ -107,6 +108,12 @@ export function createGate({ device, backupStore, show, report }) {
   }
 
   async function comeBack() {
+    // Hermes keeps the time zone that it started in.
+    if (device.locale().timeZone !== timeZone) {
+      await close('locked');
+      await device.restart();
+      return;
+    }
     if (away && state.practice) {
       // One clock stops in sleep and the other can be set back, so ask both.
       const wall = clock.now() - away.wall;

@@ -6,10 +6,6 @@ import { randomHex } from '../ids';
 // highest number is in use, so a fresh start only adds and never overwrites.
 const ROOT = 'data/vaults';
 
-// SQLCipher otherwise keeps its salt only in the file's first bytes, where one
-// torn write would put the journal that repairs it out of reach.
-const KEY_AND_SALT_BYTES = 32 + 16;
-
 const folderOf = name => `${ROOT}/${name}`;
 const entriesOf = name => [`alcove.${name}.key`, `alcove.${name}.spare`];
 const numberOf = name => parseInt(name, 10);
@@ -23,7 +19,7 @@ async function newestVault({ files }) {
 export async function addVault(device) {
   const number = numberOf((await newestVault(device)) ?? '0') + 1;
   const name = `${number}-${randomHex(device, 8)}`;
-  const key = randomHex(device, KEY_AND_SALT_BYTES);
+  const key = randomHex(device, 32);
   for (const entry of entriesOf(name)) {
     await device.keystore.write(entry, key);
     if ((await device.keystore.read(entry)) !== key) {
