@@ -23,4 +23,14 @@ export const invalid = {
   repeatTimes: 'Enter a number from 2 to 52.',
   clientRequired: 'Choose a client.',
   entryRequired: 'Write the entry before saving.',
+  passwordShort: 'Use at least 8 characters.',
+  passwordLong:
+    'This is longer than a PDF password can be. Use fewer characters.',
+  passwordOdd:
+    'PDF readers disagree about a character in this, such as an emoji or ½. Use plain letters, digits and punctuation.',
+  passwordMismatch: 'The passwords don’t match.',
+  rangeBackwards: 'The last day can’t be before the first.',
+  pinShort: 'Enter 6 digits.',
+  pinMismatch: 'The two PINs didn’t match. Start again.',
+  codeMismatch: 'That isn’t the same code. Check what you wrote.',
 };

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import {
+  faces,
+  size,
+  space,
+  themedStyles,
+  type,
+  usePalette,
+} from '../../theme';
+import { Field, useFieldBox } from './Field';
+
+/** The outlined text box. Keyboards are asked not to correct, suggest or fill it. */
+export function InputBox({
+  label,
+  error,
+  before,
+  after,
+  tall,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[useFieldBox({ focused, error }), style]}>
+      {before}
+      <TextInput
+        aria-label={label}
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        importantForAutofill="no"
+        placeholderTextColor={usePalette().secondary}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[
+          styles.input,
+          props.multiline && styles.lines,
+          tall && styles.tall,
+        ]}
+        {...props}
+      />
+      {after}
+    </View>
+  );
+}
+
+export function Input({ hint, grow, ...props }) {
+  return (
+    <Field label={props.label} error={props.error} hint={hint} grow={grow}>
+      <InputBox {...props} />
+    </Field>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2,
+    paddingHorizontal: 14,
+    paddingVertical: space.md,
+    fontFamily: faces.regular,
+    fontSize: type.body.fontSize,
+    color: palette.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  lines: {
+    minHeight: 100,
+    maxHeight: 240,
+    lineHeight: type.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+  tall: { minHeight: 240 },
+}));

@@ -1,0 +1,75 @@
+export const attachments = {
+  title: 'Attachments',
+  attach: 'Attach',
+  none: 'No photos or files yet.',
+  promise:
+    'Alcove keeps an encrypted copy of up to 25 MB. The original stays where it is.',
+  sources: {
+    camera: 'Take a photo',
+    gallery: 'Choose from gallery',
+    file: 'Choose a file',
+  },
+  allowAccess: 'Allow access in Settings',
+  encrypting: 'Encrypting',
+  opening: 'Opening',
+  attached: 'The file you picked is attached',
+  photoName: 'Photo {{day}} {{time}}',
+  unnamed: 'Unnamed file',
+  remove: 'Remove',
+  removeNamed: 'Remove {{fileName}}',
+  removeTitle: 'Remove this attachment?',
+  removeText: 'Alcove’s copy of {{fileName}} will be deleted for good.',
+};
+
+export const exporting = {
+  title: 'Export PDF',
+  action: 'Export',
+  kind: 'Document',
+  kinds: { history: 'Case history', statement: 'Statement' },
+  statementText:
+    'Sessions, fees and payments, for invoicing and insurers. It holds no clinical text.',
+  dates: 'Dates',
+  range: 'Chosen dates',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  noLimit: 'No limit',
+  withNotes: 'Include session notes',
+  withPayments: 'Include payments',
+  password: 'Password',
+  passwordHint: 'At least 8 characters.',
+  confirmation: 'Confirm password',
+  promise: 'The PDF opens only with this password. Alcove doesn’t keep it.',
+  building: 'Making the PDF',
+  missingTitle: 'Some characters can’t be printed',
+  missingText:
+    'Alcove has no font for these, so each appears in the PDF as a question mark.',
+  shareAnyway: 'Share anyway',
+};
+
+export const pdf = {
+  neutralTitle: 'Confidential document',
+  issued: 'Confidential · Issued {{date}}',
+  page: 'Page {{page}} of {{pages}}',
+  client: 'Client',
+  period: {
+    title: 'Period',
+    all: 'All dates',
+    from: 'From {{first}}',
+    until: 'Up to {{last}}',
+    between: '{{first}} to {{last}}',
+  },
+  entries: 'Entries',
+  none: 'None in this period.',
+  time: 'Time',
+  status: 'Status',
+  account: 'Account',
+  item: 'Item',
+  payment: 'Payment',
+  charged: {
+    completed: 'Session · {{minutes}} min · {{mode}}',
+    noShow: 'Missed session',
+  },
+  opening: 'Opening balance',
+  totals: 'Total for the period',
+  closing: 'Closing balance',
+};

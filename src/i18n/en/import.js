@@ -1,0 +1,77 @@
+export const importing = {
+  title: 'Import clients',
+  startTitle: 'Bring your client list',
+  startText:
+    'Choose a CSV file from a spreadsheet, your contacts or another practice app. You’ll see everything before it is added.',
+  choose: 'Choose a CSV file',
+  file: 'Your file',
+  working: 'Importing',
+  toAdd_zero: 'No one to add',
+  toAdd_one: '1 client to add',
+  toAdd_other: '{{count}} clients to add',
+  alreadyHere_zero: 'None here already',
+  alreadyHere: '{{count}} here already',
+  toCheck_zero: 'nothing to check',
+  toCheck: '{{count}} to check',
+  add_one: 'Add 1 client',
+  add_other: 'Add {{count}} clients',
+  added_one: '1 client added',
+  added_other: '{{count}} clients added',
+  lists: {
+    fresh: { title: 'New', empty: 'The file has no one new.' },
+    known: {
+      title: 'Already here',
+      empty: 'No one in the file is here already.',
+    },
+    problems: {
+      title: 'To check',
+      empty: 'Everything in the file could be read.',
+    },
+  },
+  addKnown: 'Add these again anyway',
+  columns: 'Columns',
+  correct: 'Correct',
+  column: 'Column {{column}}',
+  example: 'For example: {{example}}',
+  leaveOut: 'Leave out',
+  hasHeadings: 'The file has headings',
+  nameColumn: 'Which column holds the names? Choose it below.',
+  dateOrderTitle: 'Which date is {{value}}?',
+  dateOrderText:
+    'Row {{row}} can be read two ways. Your answer applies to all of column {{column}}.',
+  row: 'Row {{row}}',
+  value: '“{{value}}”:',
+  outcomes: {
+    row: 'This row is left out.',
+    value: 'The client is added without it.',
+    columnUnused: 'It is left out unless you choose a field under Columns.',
+    centuryGuessed: 'It is read as 2000 or later.',
+  },
+  problems: {
+    columnUnused: 'This column has no field.',
+    aboveHeadings: 'It stands above the headings.',
+    tooManyCells:
+      'It has more cells than there are headings, so its values may have shifted.',
+    notAClient: 'This looks like a total or a remark.',
+    nameRequired: 'There is no name.',
+    secondValue: 'Alcove keeps one for each client.',
+    dateUnreadable: 'This isn’t a date.',
+    birthWithoutYear: 'This birthday has no year.',
+    centuryGuessed: 'The year has only two digits.',
+    statusUnknown: 'This isn’t clearly active or archived.',
+    email: 'This isn’t an e-mail address.',
+    phoneCharacters: 'A phone number has only digits, spaces and + ( ) -.',
+    amountUnreadable: 'This isn’t an amount.',
+    amountAmbiguous: 'This could be thousands or decimals.',
+  },
+  refusals: {
+    noRows: 'The file has no rows of clients.',
+    fileTooLarge: '$t(failure.importTooLarge)',
+    tooManyRows:
+      'The file has more than 50,000 rows. Split it and import each part.',
+    tooManyColumns:
+      'Row {{row}} has more than 500 columns. Is this a client list?',
+    brokenQuote:
+      'A quotation mark in row {{row}} isn’t closed properly, so the rows can’t be told apart. Mend it and choose the file again.',
+  },
+};
