@@ -7,13 +7,11 @@ import { dayOf } from './days';
  */
 export function statementOf({ sessions, payments }, firstDay, lastDay) {
   const events = [
-    ...sessions
-      .filter(isCharged)
-      .map(session => ({
-        day: dayOf(session.startAt),
-        session,
-        change: feeDue(session),
-      })),
+    ...sessions.filter(isCharged).map(session => ({
+      day: dayOf(session.startAt),
+      session,
+      change: feeDue(session),
+    })),
     ...payments.map(payment => ({
       day: payment.paidOn,
       payment,

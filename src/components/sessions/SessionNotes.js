@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDraftedForm, useFormStart, useHasDraft } from '../../hooks/forms';
+import { usePractice } from '../../hooks/practice';
+import { useFormats } from '../../hooks/settings';
+import { dayOf } from '../../rules/days';
+import { noteRules } from '../../rules/session';
+import { DraftNotices, TextField } from '../forms';
+import {
+  Button,
+  Card,
+  Loaded,
+  Row,
+  Rule,
+  SectionTitle,
+  Stack,
+  TaskError,
+  Text,
+} from '../ui';
+
+function NoteForm({ start, close }) {
+  const { t } = useTranslation();
+  const { sessions } = usePractice();
+  const form = useDraftedForm({
+    start,
+    rules: noteRules,
+    save: (fields, options) =>
+      sessions.saveNote(start.params.sessionId, fields, options),
+    done: close,
+  });
+  return (
+    <FormProvider {...form.fields}>
+      <DraftNotices draft={form.draft} />
+      <TaskError error={form.task.error} />
+      {/* Above the text, where the keyboard cannot cover them. */}
+      <Row>
+        <Button
+          title={t('action.cancel')}
+          tone="raised"
+          small
+          grow
+          onPress={() => form.askToLeave(close)}
+        />
+        <Button
+          title={t('sessions.saveNote')}
+          small
+          grow
+          busy={form.task.busy}
+          onPress={form.task.run}
+        />
+      </Row>
+      <TextField name="notes" label={t('sessions.note')} multiline autoFocus />
+    </FormProvider>
+  );
+}
+
+function NoteEditor({ session, close }) {
+  const start = useFormStart({ sessionId: session.id }, () => ({
+    editing: true,
+    initial: { notes: session.notes ?? '' },
+  }));
+  return (
+    <Loaded query={start}>
+      {data => <NoteForm start={data} close={close} />}
+    </Loaded>
+  );
+}
+
+/** The session's note, edited in place, and the one before it. */
+export function SessionNotes({ session }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const hadDraft = useHasDraft({ sessionId: session.id });
+  const [chosen, setEditing] = useState(null);
+  const editing = chosen ?? hadDraft;
+  const { notes, previous } = session;
+  return (
+    <>
+      <SectionTitle
+        title={t('sessions.notes')}
+        action={!editing && t(notes ? 'sessions.editNote' : 'sessions.addNote')}
+        onAction={() => setEditing(true)}
+      />
+      {editing && (
+        <NoteEditor session={session} close={() => setEditing(false)} />
+      )}
+      {(!editing || previous) && (
+        <Card>
+          {!editing && (
+            <Text variant="small" ink={notes ? 'text' : 'secondary'} selectable>
+              {notes ?? t('sessions.noNote')}
+            </Text>
+          )}
+          {!editing && previous && <Rule />}
+          {previous && (
+            <Stack gap="hair">
+              <Text variant="caption" ink="secondary">
+                {t('sessions.lastTime', {
+                  date: formats.shortDate(dayOf(previous.startAt)),
+                })}
+              </Text>
+              <Text variant="small" ink="secondary" selectable>
+                {previous.notes}
+              </Text>
+            </Stack>
+          )}
+        </Card>
+      )}
+    </>
+  );
+}
