@@ -1,0 +1,3 @@
+export const logCrashSink = {
+  send: async report => console.error('Crash report', JSON.stringify(report)),
+};
