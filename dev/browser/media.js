@@ -26,7 +26,7 @@ function previewOf(url, name, mimeType) {
 }
 
 /** Files in and out: a real file chooser, a preview and a download. */
-export function createMedia({ disk, files, faults }) {
+export function createMedia({ disk, files, faults, lifecycle }) {
   const urlOf = (path, type) =>
     URL.createObjectURL(new Blob([disk.read(path)], { type }));
 
@@ -49,14 +49,15 @@ export function createMedia({ disk, files, faults }) {
     viewer: {
       async open(path, { name, mimeType, onClose }) {
         const url = urlOf(path, mimeType);
+        const stopWatching = lifecycle.onChange(closeDialog);
         showMessage(name, previewOf(url, name, mimeType), ['Close']).then(
           () => {
+            stopWatching();
             URL.revokeObjectURL(url);
             onClose();
           },
         );
       },
-      dismiss: async () => closeDialog(),
     },
 
     share: {

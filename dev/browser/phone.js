@@ -67,7 +67,7 @@ export async function createBrowserPhone() {
 
   const device = {
     ...parts,
-    ...createMedia({ disk, files, faults }),
+    ...createMedia({ ...parts, disk, files, faults }),
     files,
     sql: createSqlEngine({ SQLite, FacadeVFS, module })({ disk, persist }),
     crypto: webCrypto,

@@ -1,5 +1,7 @@
 import { Failure } from '../ports/Failure';
 
+export const CONSTRAINT_BROKEN = 19;
+
 const FAILURE_BY_RESULT_CODE = {
   10: 'storageFailed',
   11: 'databaseDamaged',

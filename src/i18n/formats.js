@@ -4,6 +4,7 @@ import { endOf } from '../rules/session';
 import { t } from '.';
 
 const KB = 1024;
+const SIZE_UNITS = ['kilobytes', 'megabytes', 'gigabytes'];
 
 // Formatters are slow to make, so each is made when first needed.
 function once(make) {
@@ -85,7 +86,7 @@ export function createFormats({ locale, clock }, currency) {
       const units = bytes / KB ** power;
       const size =
         units < 10 && power > 1 ? Number(units.toFixed(1)) : Math.ceil(units);
-      return t(`state.size${power}`, { size });
+      return t(`state.${SIZE_UNITS[power - 1]}`, { size });
     },
   };
 }

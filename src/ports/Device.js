@@ -79,8 +79,9 @@
  * viewer
  *   open(path, { name, mimeType, onClose })
  *                           shows a cache/ file in the system viewer, and calls
- *                           onClose when the user is back; rejects with 'noViewer'
- *   dismiss()               closes whatever system sheet lies above the app
+ *                           onClose when the user is back; rejects with 'noViewer'.
+ *                           A viewer that lies above the app closes when the app
+ *                           leaves the foreground, so none outlasts a lock.
  *
  * share
  *   open(path, mimeType)    settles when the share sheet closes, used or not

@@ -1,5 +1,5 @@
 import { filetypeinfo } from 'magic-bytes.js';
-import mime from 'mime/lite';
+import mime from 'mime/lite.js';
 
 export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
 export const MAX_ATTACHMENTS = 20;

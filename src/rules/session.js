@@ -17,6 +17,7 @@ export const OUTCOMES = ['completed', 'cancelled', 'noShow'];
 export const REPEAT_WEEKS = [0, 1, 2, 4];
 const MAX_REPEATS = 52;
 const USUAL_REPEATS = 10;
+const FIRST_HOUR = 9;
 
 export const noteRules = v.object({ notes: optional(longText) });
 
@@ -53,13 +54,15 @@ export const sessionAsTyped = session => ({
   notes: session.notes ?? '',
 });
 
-/** Where a new booking starts out: the coming hour today, and the morning on other days. */
-export function likelyStart(chosenDay, now) {
-  const hour =
-    chosenDay === dayOf(now)
-      ? Math.min(Math.max(new Date(now).getHours() + 1, 9), 23)
-      : 9;
-  return instantOf(chosenDay, `${String(hour).padStart(2, '0')}:00`);
+/** Where a new booking starts out: the day's first free hour that is still to come. */
+export function likelyStart(chosenDay, durationMin, booked, now) {
+  const hours = Array.from({ length: 24 - FIRST_HOUR }, (_, i) =>
+    instantOf(chosenDay, `${String(FIRST_HOUR + i).padStart(2, '0')}:00`),
+  );
+  const isFree = startAt =>
+    (startAt > now || chosenDay !== dayOf(now)) &&
+    !booked.some(other => overlap({ startAt, durationMin }, other));
+  return hours.find(isFree) ?? hours.pop();
 }
 
 export const endOf = ({ startAt, durationMin }) =>

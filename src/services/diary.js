@@ -69,7 +69,7 @@ export function createDiary({ db, device: { clock }, settings }) {
     session: id => db.read(sql => readInFull(sql, id)),
 
     /** What the session form opens with, to edit a session, follow one, or book anew. */
-    formStart: ({ sessionId, bookNext, clientId, day }) =>
+    formStart: ({ sessionId, bookNext, clientId, day = dayOf(clock.now()) }) =>
       db.read(async sql => {
         const now = clock.now();
         if (!sessionId) {
@@ -77,10 +77,11 @@ export function createDiary({ db, device: { clock }, settings }) {
             ? ((await selectClient(sql, clientId)).defaultFee ?? 0)
             : null;
           const durationMin = settings.current().defaultDurationMin;
+          const booked = await selectSessionsIn(sql, spanOf(day));
           return {
             initial: sessionAsTyped({
               clientId,
-              startAt: likelyStart(day ?? dayOf(now), now),
+              startAt: likelyStart(day, durationMin, booked, now),
               durationMin,
               fee,
             }),

@@ -1,4 +1,5 @@
 import { Failure } from '../ports/Failure';
+import { createChunker } from './chunker';
 
 // Attachments and backups are cut into chunks and each is sealed with
 // AES-256-GCM. The nonce holds the chunk's number and whether it is the last,
@@ -19,30 +20,10 @@ export const sealedSize = plainBytes =>
 
 /** Await `write` with pieces of any size, then `end`; `sink` gets each chunk. */
 export function createSealedWriter({ crypto, key, aad, sink }) {
-  const chunk = new Uint8Array(CHUNK_BYTES);
-  let filled = 0;
   let index = 0;
-
-  async function flush(isLast) {
-    const nonce = nonceFor(index++, isLast);
-    await sink(await crypto.seal(key, nonce, chunk.subarray(0, filled), aad));
-    filled = 0;
-  }
-
-  return {
-    async write(bytes) {
-      for (let offset = 0; offset < bytes.length;) {
-        if (filled === CHUNK_BYTES) {
-          await flush(false);
-        }
-        const piece = bytes.subarray(offset, offset + CHUNK_BYTES - filled);
-        chunk.set(piece, filled);
-        filled += piece.length;
-        offset += piece.length;
-      }
-    },
-    end: () => flush(true),
-  };
+  return createChunker(CHUNK_BYTES, async (chunk, isLast) =>
+    sink(await crypto.seal(key, nonceFor(index++, isLast), chunk, aad)),
+  );
 }
 
 /**

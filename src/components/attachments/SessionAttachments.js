@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApp } from '../../hooks/app';
 import { usePractice } from '../../hooks/practice';
 import { useFormats } from '../../hooks/settings';
 import { useTask } from '../../hooks/task';
 import {
+  Button,
   Card,
   Confirmation,
   IconButton,
@@ -12,6 +14,7 @@ import {
   RowGroup,
   SectionTitle,
   Sheet,
+  TaskError,
   Text,
 } from '../ui';
 import { AttachSheet } from './AttachSheet';
@@ -59,14 +62,33 @@ function AttachmentRow({ attachment: { id, kind, fileName, sizeBytes } }) {
 
 export function SessionAttachments({ session }) {
   const { t } = useTranslation();
-  const [attaching, setAttaching] = useState(false);
+  const { device } = useApp();
+  const { attachments } = usePractice();
+  const [choosing, setChoosing] = useState(false);
+  const attaching = useTask(
+    (source, controls) => attachments.attach(session.id, source, controls),
+    { toastErrors: t('attachments.failed') },
+  );
   return (
     <>
       <SectionTitle
         title={t('attachments.title')}
-        action={t('attachments.attach')}
-        onAction={() => setAttaching(true)}
+        action={!attaching.progress && t('attachments.attach')}
+        onAction={() => setChoosing(true)}
       />
+      <TaskError error={attaching.error} />
+      {attaching.error?.code === 'accessDenied' && (
+        <Button
+          role="link"
+          title={t('attachments.allowAccess')}
+          tone="raised"
+          small
+          onPress={device.openAppSettings}
+        />
+      )}
+      {attaching.progress && (
+        <Progress task={attaching} label={t('attachments.encrypting')} />
+      )}
       {session.attachments.length > 0 ? (
         <RowGroup>
           {session.attachments.map(attachment => (
@@ -80,10 +102,10 @@ export function SessionAttachments({ session }) {
           </Text>
         </Card>
       )}
-      {attaching && (
+      {choosing && (
         <AttachSheet
-          sessionId={session.id}
-          onClose={() => setAttaching(false)}
+          onChoose={attaching.run}
+          onClose={() => setChoosing(false)}
         />
       )}
     </>

@@ -21,7 +21,12 @@ export function OverlapNotice({ sessionId, andLater }) {
   if (overlaps.length === 0) {
     return null;
   }
-  const named = overlaps.slice(0, MOST_NAMED).map(other => {
+  // Another series clashes week after week; naming each client once says enough.
+  const firsts = overlaps.filter(
+    other =>
+      other === overlaps.find(({ clientId }) => clientId === other.clientId),
+  );
+  const named = firsts.slice(0, MOST_NAMED).map(other => {
     const otherDay = dayOf(other.startAt);
     const details = {
       name: other.fullName,

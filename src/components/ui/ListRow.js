@@ -48,7 +48,10 @@ export function ListRow({
           )}
         </Row>
         {onPress && end && !beside && (
-          <Icon name={end} ink={end === 'check' ? 'accent' : 'secondary'} />
+          <Icon
+            name={end}
+            ink={props['aria-checked'] ? 'accent' : 'secondary'}
+          />
         )}
       </Main>
       {beside}
@@ -62,7 +65,7 @@ export function ChoiceRow({ chosen, ...props }) {
     <ListRow
       role="radio"
       aria-checked={chosen}
-      end={chosen && 'check'}
+      end={chosen ? 'radiobox-marked' : 'radiobox-blank'}
       {...props}
     />
   );

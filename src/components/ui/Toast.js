@@ -21,7 +21,7 @@ export function Toast() {
   }, [current]);
 
   return (
-    <View role="status" style={[styles.place, { top: top + space.md }]}>
+    <View role="status" style={[styles.place, { top: top + 10 }]}>
       {current && (
         <Row gap="sm" style={styles.toast}>
           <Icon
@@ -51,8 +51,9 @@ const useStyles = themedStyles(palette => ({
     pointerEvents: 'none',
   },
   toast: {
-    flexShrink: 1,
-    maxWidth: size.formColumn,
+    flex: 1,
+    minHeight: size.control,
+    maxWidth: size.pageColumn - 2 * space.lg,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: corner.card,

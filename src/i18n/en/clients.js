@@ -73,7 +73,7 @@ export const clients = {
       count_other: '{{count}} entries',
       add: 'Add entry',
       emptyTitle: 'No entries yet',
-      emptyText: 'Assessments, plans and reviews go here, newest first.',
+      emptyText: 'Assessments, plans and reviews go here.',
     },
     sessions: {
       title: 'Sessions',

@@ -22,9 +22,9 @@ export const state = {
   crashedText:
     'What you saved is safe, and Today will offer anything you were typing.',
   percent: '{{percent}}%',
-  size1: '{{size}} KB',
-  size2: '{{size}} MB',
-  size3: '{{size}} GB',
+  kilobytes: '{{size}} KB',
+  megabytes: '{{size}} MB',
+  gigabytes: '{{size}} GB',
 };
 
 export const form = {

@@ -17,7 +17,7 @@ export const failure = {
     'The phone couldn’t read this file. If it is in the cloud, download it first.',
   fileDamaged: 'This attachment is damaged and can’t be opened.',
   accessDenied:
-    'Alcove isn’t allowed to use that. The other choices still work.',
+    'Alcove isn’t allowed to use the camera or photos. The other choices still work.',
   noCamera: 'This phone has no camera that Alcove can use.',
   noViewer: 'No app on this phone can open this kind of file.',
   exportFailed: 'Export failed, nothing was saved',

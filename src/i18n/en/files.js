@@ -10,6 +10,7 @@ export const attachments = {
     file: 'Choose a file',
   },
   allowAccess: 'Allow access in Settings',
+  failed: 'Nothing was attached',
   encrypting: 'Encrypting',
   opening: 'Opening',
   attached: 'The file you picked is attached',
@@ -40,9 +41,8 @@ export const exporting = {
   confirmation: 'Confirm password',
   promise: 'The PDF opens only with this password. Alcove doesn’t keep it.',
   building: 'Making the PDF',
-  missingTitle: 'Some characters can’t be printed',
-  missingText:
-    'Alcove has no font for these, so each appears in the PDF as a question mark.',
+  missing:
+    'Alcove has no font for these characters, so the PDF shows a question mark for each: {{characters}}',
   shareAnyway: 'Share anyway',
 };
 

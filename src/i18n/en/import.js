@@ -30,7 +30,7 @@ export const importing = {
   },
   addKnown: 'Add these again anyway',
   columns: 'Columns',
-  correct: 'Correct',
+  correct: 'Adjust',
   column: 'Column {{column}}',
   example: 'For example: {{example}}',
   leaveOut: 'Leave out',

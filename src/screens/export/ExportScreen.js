@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
@@ -9,13 +9,12 @@ import {
   ToggleField,
 } from '../../components/forms';
 import {
-  Confirmation,
+  Button,
   Notice,
   Page,
   Progress,
   RowGroup,
-  Sheet,
-  Text,
+  TaskError,
 } from '../../components/ui';
 import { useCheckedForm } from '../../hooks/forms';
 import { usePractice } from '../../hooks/practice';
@@ -33,6 +32,12 @@ const INITIAL = {
   password: '',
   confirmation: '',
 };
+
+const MOST_LISTED = 60;
+
+const listed = characters =>
+  characters.slice(0, MOST_LISTED).join(' ') +
+  (characters.length > MOST_LISTED ? ' …' : '');
 
 export function ExportScreen({ route }) {
   const { t } = useTranslation();
@@ -52,17 +57,40 @@ export function ExportScreen({ route }) {
   });
   const [kind, ranged] = form.fields.watch(['kind', 'ranged']);
 
+  useEffect(
+    () =>
+      form.fields.subscribe({
+        formState: { values: true },
+        callback: () => setImperfect(null),
+      }),
+    [form.fields],
+  );
+
+  const building = form.task.progress && (
+    <Progress task={form.task} label={t('export.building')} />
+  );
+  const warning = imperfect && (
+    <>
+      <TaskError error={sharing.error} />
+      <Notice
+        tone="warning"
+        text={t('export.missing', { characters: listed(imperfect.missing) })}
+      />
+      <Button
+        title={t('export.shareAnyway')}
+        busy={sharing.busy}
+        onPress={sharing.run}
+      />
+    </>
+  );
+
   return (
     <Page title={t('export.title')}>
       <Form
         form={form}
         action={t('export.action')}
         icon="export-variant"
-        footer={
-          form.task.progress && (
-            <Progress task={form.task} label={t('export.building')} />
-          )
-        }
+        footer={building || warning}
       >
         <SegmentsField
           name="kind"
@@ -111,19 +139,6 @@ export function ExportScreen({ route }) {
         <PasswordField name="confirmation" label={t('export.confirmation')} />
         <Notice icon="shield-lock-outline" text={t('export.promise')} />
       </Form>
-      {imperfect && (
-        <Sheet onClose={() => setImperfect(null)}>
-          <Confirmation
-            title={t('export.missingTitle')}
-            text={t('export.missingText')}
-            confirm={t('export.shareAnyway')}
-            tone="solid"
-            task={sharing}
-          >
-            <Text variant="heading">{imperfect.missing.join('  ')}</Text>
-          </Confirmation>
-        </Sheet>
-      )}
     </Page>
   );
 }

@@ -23,7 +23,7 @@ export function AboutScreen() {
   return (
     <Page title={t('about.title')}>
       <Scroll tabIndex={0}>
-        <Stack gap="xs" style={styles.identity}>
+        <Stack gap="sm" style={styles.identity}>
           <Mark />
           <Text variant="title">{t('about.name')}</Text>
           <Text variant="small" ink="secondary">

@@ -1,3 +1,4 @@
+import { CONSTRAINT_BROKEN } from '../../db/queue';
 import { selectSettings, updateSettings } from '../../db/settings';
 import { Failure } from '../../ports/Failure';
 import { readCode } from '../../rules/backup';
@@ -70,7 +71,7 @@ export function createRestore({ db, device, cabinet, jobs, reachDrive }) {
           cancel,
         )
         .catch(cause => {
-          throw cause.code === 'fileDamaged'
+          throw ['fileDamaged', CONSTRAINT_BROKEN].includes(cause.code)
             ? new Failure('backupDamaged', { cause })
             : cause;
         }),

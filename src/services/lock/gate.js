@@ -82,9 +82,7 @@ export function createGate({ device, backupStore, show, report }) {
     const { practice } = state;
     if (practice) {
       enter(status, { problem });
-      closing = Promise.all([device.viewer.dismiss(), practice.close()])
-        .catch(report)
-        .then(scratch.sweep);
+      closing = practice.close().catch(report).then(scratch.sweep);
     }
     return closing;
   }

@@ -28,7 +28,6 @@ function markedRow({ kind, marker, text, spaced }) {
     before,
     mirrors: true,
     cells: [
-      { text, style: 'body', from: 0.055, to: 1 },
       {
         text: kind === 'bullet' ? '•' : marker,
         style: 'body',
@@ -36,6 +35,7 @@ function markedRow({ kind, marker, text, spaced }) {
         to: 0.043,
         align: 'right',
       },
+      { text, style: 'body', from: 0.055, to: 1 },
     ],
   };
 }

@@ -65,7 +65,7 @@ export function createPages({ pdf, paper, faces, typeset }) {
   function place({ before = 0, keep = 0, rule, head, mirrors, ...row }) {
     const asWritten = row.cells.map(set);
     const cells =
-      mirrors && asWritten[0].lines[0].rightToLeft
+      mirrors && asWritten[1].lines[0].rightToLeft
         ? asWritten.map(mirrored)
         : asWritten;
     const { leading } = STYLES[cells[0].style];
