@@ -60,10 +60,11 @@ const TOUR = {
     await user.tap('Save', /^08:30/);
     await see('session');
     await user.tap('Attach');
+    await see('attach');
     await user.fault('Camera denied');
     await user.tap('Take a photo');
     await see('attach denied');
-    await user.chooseFile('Choose a file', {
+    await user.attach({
       name: 'GP letter about the referral and medication.txt',
       mimeType: 'text/plain',
       buffer: Buffer.alloc(188_000, 'Dear '),
@@ -130,7 +131,7 @@ const TOUR = {
     await user.tap('3 April 1988');
     await user.tab('To check').click();
     await see('import problems');
-    await user.tap('Correct');
+    await user.tap('Adjust');
     await see('import columns');
   },
 

@@ -1,3 +1,5 @@
+const { backupSteps } = require('./backupSteps');
+
 /** What a person does in the preview, by role and label. */
 function userOf(page) {
   const shown = locator => locator.filter({ visible: true });
@@ -59,7 +61,7 @@ function userOf(page) {
     await fill({ 'Search clients': typed });
   }
 
-  return {
+  const user = {
     button,
     tab,
     radio,
@@ -107,16 +109,26 @@ function userOf(page) {
       await heading('Payments').waitFor();
     },
 
-    recoveryCode: () =>
-      page.getByRole('group', { name: 'Recovery code' }).textContent(),
+    async addEntry(body) {
+      await tap('Add entry');
+      await fill({ Entry: body });
+      await tap('Save');
+      await button('Add entry').waitFor();
+    },
 
-    async enterNewPin(pin) {
-      await fill({ 'New PIN': pin });
-      await tap('Continue');
-      await fill({ 'Repeat PIN': pin });
-      await tap('Continue');
+    async attach(file, source = 'Choose a file') {
+      await tap('Attach');
+      await chooseFile(source, file);
+    },
+
+    async deleteClient() {
+      await tap('More actions', 'Delete');
+      await fill({ 'Type DELETE to confirm': 'DELETE' });
+      await tap('Delete client');
+      await tab('Today').waitFor();
     },
   };
+  return Object.assign(user, backupSteps(page, user));
 }
 
 module.exports = { userOf };

@@ -101,7 +101,6 @@ export async function createPhone({ backupStore } = {}) {
     viewer: {
       open: async (path, shown) =>
         phone.viewed.push({ ...shown, path, bytes: disk.read(path).slice() }),
-      async dismiss() {},
     },
     share: {
       open: async path =>
