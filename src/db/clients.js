@@ -26,30 +26,32 @@ export const updateArchived = async (sql, id, archived, updatedAt) =>
   toClient(await updateRow(sql, 'clients', id, { archived, updatedAt }));
 
 /** What a list shows of these clients, in no order. */
-export async function selectClientRows(sql, ids, now) {
+export async function selectClientRows(sql, serials, now) {
   const rows = await sql.all(
-    `SELECT id, fullName, preferredName, dateOfBirth, phone, tags, archived, balance,
+    `SELECT serial, id, fullName, preferredName, dateOfBirth, phone, tags, archived, balance,
         (SELECT min(startAt) FROM sessions
           WHERE clientId = clients.id AND startAt >= ? AND status = 'scheduled') AS nextAt,
         (SELECT max(startAt) FROM sessions
           WHERE clientId = clients.id AND status = 'completed') AS lastSeenAt,
         (SELECT max(startAt) FROM sessions WHERE clientId = clients.id) AS lastBookedAt
-      FROM clients WHERE id IN (SELECT value FROM json_each(?))`,
-    [now, JSON.stringify(ids)],
+      FROM clients WHERE serial IN (SELECT value FROM json_each(?))`,
+    [now, JSON.stringify(serials)],
   );
   return rows.map(toClient);
 }
 
-/** One JSON text crosses from SQLite far faster than a row for each client. */
+/** Three texts cross from SQLite far faster than a row for each client. No key holds a line break. */
 export async function selectSearchEntries(sql) {
-  const { entries } = await sql.one(
-    `SELECT json_group_array(json_array(id, searchKey, archived)) AS entries
-      FROM (SELECT id, searchKey, archived FROM clients ORDER BY searchKey, id)`,
+  const { serials, keys, archived } = await sql.one(
+    `SELECT json_group_array(serial) AS serials, group_concat(searchKey, char(10)) AS keys,
+        group_concat(archived, '') AS archived
+      FROM (SELECT serial, searchKey, archived FROM clients ORDER BY searchKey, serial)`,
   );
-  return JSON.parse(entries).map(row => ({
-    id: row[0],
-    key: row[1],
-    archived: row[2] === 1,
+  const keyAt = keys?.split('\n');
+  return JSON.parse(serials).map((id, i) => ({
+    id,
+    key: keyAt[i],
+    archived: archived[i] === '1',
   }));
 }
 
@@ -76,12 +78,12 @@ export async function selectTags(sql) {
   return rows.map(({ value }) => value);
 }
 
-export async function selectOwingIds(sql, limit) {
+export async function selectOwingSerials(sql, limit) {
   const rows = await sql.all(
-    'SELECT id FROM clients WHERE balance > 0 ORDER BY balance DESC, id LIMIT ?',
+    'SELECT serial FROM clients WHERE balance > 0 ORDER BY balance DESC, serial LIMIT ?',
     [limit],
   );
-  return rows.map(({ id }) => id);
+  return rows.map(({ serial }) => serial);
 }
 
 export const sumOwing = sql =>

@@ -50,6 +50,6 @@ export async function updateRow(sql, table, id, changes) {
   );
 }
 
-export async function deleteRow(sql, table, id) {
-  await sql.run(`DELETE FROM ${named(table)} WHERE id = ?`, [id]);
-}
+/** Returns the row as it stood, if there was one. */
+export const deleteRow = (sql, table, id) =>
+  sql.one(`DELETE FROM ${named(table)} WHERE id = ? RETURNING *`, [id]);

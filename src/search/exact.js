@@ -1,193 +1,124 @@
 import { MID_NAME, TAG_OR_PHONE, WORD_START, rankOf } from './rank';
-import {
-  ARCHIVED_ROW,
-  EMPTY_ROW,
-  EVERYONE_ROW,
-  blocksOf,
-  countBits,
-  traceOf,
-} from './sieve';
+import { ARCHIVED_ROW, BITS_IN, traceOf } from './sieve';
+import { newSifting, sift } from './sift';
 
 const { clz32 } = Math;
 
 /** The first `limit` clients that hold every word of a reading, and the counts. */
 export function findExact(shelves, readings, { includeArchived, limit }) {
-  const search = {
-    readings,
-    traces: readings.map(words => words.map(traceOf)),
-    includeArchived,
-    limit,
-    ranks: [[], [], []],
-    matched: 0,
-    archived: 0,
-  };
-  for (let i = 0; i < shelves.length; i++) {
-    (shelves[i].sieve ? siftShelf : scanShelf)(shelves[i], search);
+  const [words] = readings;
+  const traces = readings.map(reading => reading.map(traceOf));
+  // Grams alone say where words of one or two characters are.
+  const rankedByGrams = words.every(word => word.length <= 2);
+  const ranks = [[], [], []];
+  // A client ranked this low or lower comes too late for the page.
+  let closedFrom = limit > 0 ? ranks.length : WORD_START;
+  let total = 0;
+  let archivedTotal = 0;
+
+  function list(id, rank) {
+    if (rank < closedFrom) {
+      ranks[rank].push(id);
+      const inNames = ranks[WORD_START].length + ranks[MID_NAME].length;
+      if (inNames + ranks[TAG_OR_PHONE].length >= limit) {
+        closedFrom =
+          inNames < limit
+            ? TAG_OR_PHONE
+            : ranks[WORD_START].length < limit
+              ? MID_NAME
+              : WORD_START;
+      }
+    }
   }
-  const { ranks, matched, archived } = search;
+
+  function scanShelf({ entries }) {
+    entries.forEach(({ id, key, archived }) => {
+      const reading = readings.find(all =>
+        all.every(word => key.indexOf(word) >= 0),
+      );
+      archivedTotal += reading && archived ? 1 : 0;
+      if (reading && (includeArchived || !archived)) {
+        total += 1;
+        list(
+          id,
+          reading === words && closedFrom > WORD_START
+            ? rankOf(key, words)
+            : TAG_OR_PHONE,
+        );
+      }
+    });
+  }
+
+  function listBlock(entries, block, shown) {
+    const named = typed.inName[block];
+    const atStart = typed.atStart[block];
+    const worthy =
+      closedFrom === MID_NAME
+        ? atStart
+        : closedFrom === TAG_OR_PHONE
+          ? named
+          : shown;
+    for (let left = shown & worthy; left !== 0; left &= left - 1) {
+      const bit = left & -left;
+      const { id, key } = entries[block * 32 + 31 - clz32(bit)];
+      if (bit & named) {
+        list(
+          id,
+          rankedByGrams
+            ? bit & atStart
+              ? WORD_START
+              : MID_NAME
+            : rankOf(key, words),
+        );
+      } else {
+        list(id, TAG_OR_PHONE);
+      }
+    }
+  }
+
+  function siftShelf(shelf) {
+    let blocks = sift(shelf, traces[0], typed);
+    for (let i = 1; i < traces.length; i++) {
+      blocks = addPhoneForm(blocks, sift(shelf, traces[i], phoneForm));
+    }
+    const { masks } = shelf.sieve;
+    const { found } = typed;
+    const bits = BITS_IN;
+    for (; blocks !== 0; blocks &= blocks - 1) {
+      const block = 31 - clz32(blocks & -blocks);
+      const hidden = found[block] & masks[ARCHIVED_ROW + block];
+      const shown = includeArchived ? found[block] : found[block] ^ hidden;
+      total += bits[shown & 0xffff] + bits[shown >>> 16];
+      archivedTotal += bits[hidden & 0xffff] + bits[hidden >>> 16];
+      if (
+        closedFrom > TAG_OR_PHONE ||
+        (closedFrom > WORD_START && typed.inName[block] !== 0)
+      ) {
+        listBlock(shelf.entries, block, shown);
+      }
+    }
+  }
+
+  for (let i = 0; i < shelves.length; i++) {
+    (shelves[i].sieve ? siftShelf : scanShelf)(shelves[i]);
+  }
   return {
     ids: ranks[0].concat(ranks[1], ranks[2]).slice(0, limit),
-    total: includeArchived ? matched : matched - archived,
-    archivedTotal: archived,
+    total,
+    archivedTotal,
   };
 }
 
-function holdsAll(key, words) {
-  for (let i = 0; i < words.length; i++) {
-    if (key.indexOf(words[i]) < 0) {
-      return false;
-    }
-  }
-  return true;
-}
+// Used again by every search: the words as typed, and another form of a number.
+const typed = newSifting();
+const phoneForm = newSifting();
 
-// Readings after the first are other forms of a phone number.
-const rankFor = (key, readings) =>
-  readings.length === 1 || holdsAll(key, readings[0])
-    ? rankOf(key, readings[0])
-    : TAG_OR_PHONE;
-
-function scanShelf({ entries }, search) {
-  const { readings, ranks } = search;
-  entries.forEach(({ id, key, archived }) => {
-    if (readings.some(words => holdsAll(key, words))) {
-      search.matched += 1;
-      search.archived += archived ? 1 : 0;
-      if (
-        (search.includeArchived || !archived) &&
-        ranks[0].length < search.limit
-      ) {
-        ranks[rankFor(key, readings)].push(id);
-      }
-    }
-  });
-}
-
-// One shelf's matches by block, and those that may lie wholly in a name.
-const hits = new Array(32).fill(0);
-const inName = new Array(32).fill(0);
-
-function siftShelf(shelf, search) {
-  const { readings, traces, ranks, limit, includeArchived } = search;
-  const { masks } = shelf.sieve;
-  let blocks = 0;
-  for (let i = 0; i < readings.length; i++) {
-    blocks = siftReading(shelf, readings[i], traces[i], blocks);
+function addPhoneForm(blocks, more) {
+  for (let left = more; left !== 0; left &= left - 1) {
+    const block = 31 - clz32(left & -left);
+    const already = blocks & left & -left ? typed.found[block] : 0;
+    typed.inName[block] &= already;
+    typed.found[block] = already | phoneForm.found[block];
   }
-  for (; blocks !== 0; blocks &= blocks - 1) {
-    const block = 31 - clz32(blocks & -blocks);
-    const archived = hits[block] & masks[ARCHIVED_ROW + block];
-    search.matched += countBits(hits[block]);
-    search.archived += archived === 0 ? 0 : countBits(archived);
-    if (ranks[0].length < limit) {
-      rankBlock(
-        shelf,
-        block,
-        includeArchived ? hits[block] : hits[block] ^ archived,
-        search,
-      );
-    }
-  }
-}
-
-/** Each gram's row, or null when no client has one of them. */
-function rowsOf(rows, grams) {
-  const found = [];
-  for (let i = 0; i < grams.length; i++) {
-    found[i] = rows.get(grams[i]);
-    if (found[i] === undefined) {
-      return null;
-    }
-  }
-  return found;
-}
-
-function common(masks, rows, block) {
-  let mask = masks[rows[0] + block];
-  for (let i = 1; i < rows.length && mask !== 0; i++) {
-    mask &= masks[rows[i] + block];
-  }
-  return mask;
-}
-
-/** Adds a reading's matches to `hits`, and their blocks to `touched`. */
-function siftReading({ entries, sieve }, words, traces, touched) {
-  let blocks = blocksOf(sieve, traces);
-  if (blocks === 0) {
-    return touched;
-  }
-  const { masks } = sieve;
-  const nameRows = [];
-  const detailRows = [];
-  // Grams settle a word of one or two characters; a longer one is looked for.
-  const unsure = [];
-  for (let i = 0; i < words.length; i++) {
-    nameRows[i] = rowsOf(sieve.names, traces[i].grams);
-    detailRows[i] = rowsOf(sieve.details, traces[i].grams);
-    if (!nameRows[i] && !detailRows[i]) {
-      return touched;
-    }
-    if (words[i].length > 2) {
-      unsure.push(words[i]);
-    }
-  }
-  for (; blocks !== 0; blocks &= blocks - 1) {
-    const blockBit = blocks & -blocks;
-    const block = 31 - clz32(blockBit);
-    let found = words.length > 0 ? -1 : masks[EVERYONE_ROW + block];
-    let named = -1;
-    for (let i = 0; i < words.length && found !== 0; i++) {
-      const inNames = nameRows[i] ? common(masks, nameRows[i], block) : 0;
-      named &= inNames;
-      found &= detailRows[i]
-        ? inNames | common(masks, detailRows[i], block)
-        : inNames;
-    }
-    for (let i = 0; i < unsure.length; i++) {
-      for (let left = found; left !== 0; left &= left - 1) {
-        const bit = left & -left;
-        if (entries[block * 32 + 31 - clz32(bit)].key.indexOf(unsure[i]) < 0) {
-          found ^= bit;
-        }
-      }
-    }
-    if (found !== 0) {
-      hits[block] = touched & blockBit ? hits[block] | found : found;
-      inName[block] = touched & blockBit ? inName[block] : named;
-      touched |= blockBit;
-    }
-  }
-  return touched;
-}
-
-/** Ranks a block's matches, passing over those that cannot make the page. */
-function rankBlock(
-  { entries, sieve },
-  block,
-  shown,
-  { readings, traces, ranks, limit },
-) {
-  const named = inName[block];
-  let atStart = named;
-  let settled = readings.length === 1;
-  for (let i = 0; i < traces[0].length; i++) {
-    const { grams } = traces[0][i];
-    atStart &= sieve.masks[(sieve.starts.get(grams[0]) ?? EMPTY_ROW) + block];
-    settled = settled && readings[0][i].length <= 2;
-  }
-  const inNames = ranks[0].length + ranks[1].length;
-  let left = shown;
-  if (inNames + ranks[2].length >= limit) {
-    left &= inNames >= limit ? atStart : named;
-  }
-  for (; left !== 0; left &= left - 1) {
-    const bit = left & -left;
-    const { id, key } = entries[block * 32 + 31 - clz32(bit)];
-    let rank = TAG_OR_PHONE;
-    if (bit & named) {
-      const byGrams = bit & atStart ? WORD_START : MID_NAME;
-      rank = settled ? byGrams : rankFor(key, readings);
-    }
-    ranks[rank].push(id);
-  }
+  return blocks | more;
 }

@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { fold } from './fold';
-import { opensWord } from './key';
+import { LAST_WORD_BREAK } from './key';
 import { readingsOf } from './query';
 
 /** Folds `text` a character at a time, noting which one gave each letter. */
@@ -15,7 +15,7 @@ function spell(text, skipped) {
         letters += letter;
         owners.push(owner);
       }
-      if (opensWord(letter.charCodeAt(0))) {
+      if (letter.charCodeAt(0) <= LAST_WORD_BREAK) {
         starts.push(letters.length);
       }
     }

@@ -25,7 +25,9 @@ export function readingsOf(typed) {
   }
   const before = text.slice(0, number.index);
   const after = text.slice(number.index + number[0].length);
-  return [number[2].replace(/\D/g, ' '), ...typedForms(number[2])].map(form =>
-    split(`${before} ${form} ${after}`),
-  );
+  const forms = new Set([
+    number[2].replace(/\D/g, ' ').trim(),
+    ...typedForms(number[2]),
+  ]);
+  return Array.from(forms, form => split(`${before} ${form} ${after}`));
 }

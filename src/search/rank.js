@@ -1,4 +1,4 @@
-import { BEFORE_DETAILS, opensWord, wordStarts } from './key';
+import { BEFORE_PHONE, LAST_WORD_BREAK, wordStarts } from './key';
 
 export const WORD_START = 0;
 export const MID_NAME = 1;
@@ -9,12 +9,12 @@ export function rankOf(key, words) {
   let rank = WORD_START;
   for (let i = 0; i < words.length; i++) {
     const at = key.indexOf(words[i]);
-    if (at > 0 && at > key.indexOf(BEFORE_DETAILS)) {
+    if (at > 0 && at > key.indexOf(BEFORE_PHONE)) {
       return TAG_OR_PHONE;
     }
     if (
       at > 0 &&
-      !opensWord(key.charCodeAt(at - 1)) &&
+      key.charCodeAt(at - 1) > LAST_WORD_BREAK &&
       !startsAWord(key, words[i])
     ) {
       rank = MID_NAME;

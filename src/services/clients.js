@@ -2,7 +2,7 @@ import {
   countClientRecords,
   insertClients,
   selectClient,
-  selectOwingIds,
+  selectOwingSerials,
   selectTags,
   sumOwing,
   updateArchived,
@@ -54,10 +54,10 @@ export function createClients({ db, device, changes, search, cabinet, jobs }) {
 
     /** The clients who owe most, how many owe in all, and the `amount`. */
     async owing(limit) {
-      const ids = await db.read(sql => selectOwingIds(sql, limit));
+      const serials = await db.read(sql => selectOwingSerials(sql, limit));
       return {
         ...(await db.read(sumOwing)),
-        clients: await search.rowsFor(ids),
+        clients: await search.rowsFor(serials),
       };
     },
 
@@ -106,7 +106,7 @@ export function createClients({ db, device, changes, search, cabinet, jobs }) {
     remove: id =>
       jobs.run(async () => {
         await changes.commit(sql => deleteRow(sql, 'clients', id), {
-          saved: () => search.remove(id),
+          saved: search.remove,
         });
         await cabinet.sweep();
       }),

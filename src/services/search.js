@@ -59,26 +59,26 @@ export function createSearch({ db, device, changes }) {
     }
   }
 
-  async function rowsFor(ids) {
+  async function rowsFor(serials) {
     // A row names the next session, which changes as time passes.
     const now = device.clock.now();
     if (rowsMinute !== Math.floor(now / MINUTE)) {
       rowsMinute = Math.floor(now / MINUTE);
       rows.clear();
     }
-    if (ids.every(id => rows.has(id))) {
-      return ids.map(id => rows.get(id));
+    if (serials.every(serial => rows.has(serial))) {
+      return serials.map(serial => rows.get(serial));
     }
     return db.read(async sql => {
-      const held = new Map(ids.map(id => [id, rows.get(id)]));
+      const held = new Map(serials.map(serial => [serial, rows.get(serial)]));
       const fetched = await selectClientRows(
         sql,
-        ids.filter(id => !held.get(id)),
+        serials.filter(serial => !held.get(serial)),
         now,
       );
       for (const row of dropped ? [] : fetched) {
-        rows.set(row.id, row);
-        held.set(row.id, row);
+        rows.set(row.serial, row);
+        held.set(row.serial, row);
       }
       return [...held.values()].filter(Boolean);
     });
@@ -98,13 +98,13 @@ export function createSearch({ db, device, changes }) {
       return { clients: await rowsFor(ids), total, archivedTotal, close };
     },
 
-    put({ id, searchKey, archived }) {
-      index?.put({ id, key: searchKey, archived });
+    put({ serial, searchKey, archived }) {
+      index?.put({ id: serial, key: searchKey, archived });
       warmWhenIdle();
     },
 
-    remove(id) {
-      index?.remove(id);
+    remove(client) {
+      index?.remove(client?.serial);
       warmWhenIdle();
     },
 

@@ -104,6 +104,26 @@ test('the index agrees with a plain scan through adds, edits, archives and delet
   );
 });
 
+test('sieves and scans agree on phone numbers in every form', () => {
+  const number = fc
+    .tuple(fc.constantFrom('', '0', '+4', '004', '+1'), textFrom('0114 ', 5))
+    .map(parts => parts.join(''));
+  const entries = fc
+    .sample(fc.record({ fullName: textFrom('a14 ', 5), phone: number }), {
+      numRuns: 300,
+      seed: 1,
+    })
+    .map((fields, i) => entryOf(i, fields));
+  const [cold, warm] = [0, 1].map(() => createClientIndex(entries.sort(byKey)));
+  warm.warm();
+  fc.assert(
+    fc.property(number, fc.constantFrom(3, 50), (typed, limit) => {
+      expect(warm.find(typed, { limit })).toEqual(cold.find(typed, { limit }));
+    }),
+    { seed: 5, numRuns: 500 },
+  );
+});
+
 test('sieves lose no close match that a scan finds', () => {
   const [cold, warm] = [0, 1].map(() =>
     createClientIndex([...crowd].sort(byKey)),

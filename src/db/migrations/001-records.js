@@ -4,8 +4,10 @@ const day = column =>
   `CHECK (${column} GLOB '[0-9][0-9][0-9][0-9]-[01][0-9]-[0-3][0-9]')`;
 
 export const records = [
+  // Search knows a client by serial, which makes a third less to read at unlock.
   `CREATE TABLE clients (
-    id TEXT PRIMARY KEY,
+    serial INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
     fullName TEXT NOT NULL CHECK (trim(fullName) <> ''),
     preferredName TEXT,
     dateOfBirth TEXT ${day('dateOfBirth')},
@@ -22,12 +24,12 @@ export const records = [
     updatedAt INTEGER NOT NULL,
     concern TEXT
   ) STRICT`,
-  'CREATE INDEX clientsByKey ON clients (searchKey, id, archived)',
-  'CREATE INDEX clientsOwing ON clients (balance DESC, id) WHERE balance > 0',
+  'CREATE INDEX clientsByKey ON clients (searchKey, serial, archived)',
+  'CREATE INDEX clientsOwing ON clients (balance DESC) WHERE balance > 0',
 
   `CREATE TABLE caseEntries (
     id TEXT PRIMARY KEY,
-    clientId TEXT NOT NULL REFERENCES clients ON DELETE CASCADE,
+    clientId TEXT NOT NULL REFERENCES clients (id) ON DELETE CASCADE,
     date TEXT NOT NULL ${day('date')},
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
@@ -37,7 +39,7 @@ export const records = [
 
   `CREATE TABLE sessions (
     id TEXT PRIMARY KEY,
-    clientId TEXT NOT NULL REFERENCES clients ON DELETE CASCADE,
+    clientId TEXT NOT NULL REFERENCES clients (id) ON DELETE CASCADE,
     seriesId TEXT,
     startAt INTEGER NOT NULL,
     durationMin INTEGER NOT NULL CHECK (durationMin BETWEEN 1 AND 1440),
@@ -87,7 +89,7 @@ export const records = [
     id TEXT PRIMARY KEY,
     form TEXT NOT NULL,
     params TEXT NOT NULL,
-    clientId TEXT REFERENCES clients ON DELETE CASCADE,
+    clientId TEXT REFERENCES clients (id) ON DELETE CASCADE,
     entryId TEXT REFERENCES caseEntries ON DELETE CASCADE,
     sessionId TEXT REFERENCES sessions ON DELETE CASCADE,
     paymentId TEXT REFERENCES payments ON DELETE CASCADE,
