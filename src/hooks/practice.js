@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   QueryCache,
   QueryClient,
@@ -31,12 +32,14 @@ export const createQueryClient = report =>
     },
   });
 
-/** Reads from the practice, and again after every change to it. */
-export function useRecords(key, read, options) {
+/** Reads from the practice, and again after a change: at once on the screen in front, on return for those behind. */
+export function useRecords(key, read, { enabled = true, ...options } = {}) {
   const practice = usePractice();
+  const inFront = useIsFocused();
   return useQuery({
     queryKey: ['records', ...key],
     queryFn: () => read(practice),
+    enabled: enabled && inFront,
     ...options,
   });
 }
