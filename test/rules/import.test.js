@@ -114,6 +114,10 @@ test.each([
     'Clients\n\nName,Phone,Fee,\nMara Quill,07700 900418,80,\n,,\n',
   ],
   [
+    'non-breaking spaces',
+    'Name,Phone,Fee,Labels\nMara\u00a0Quill,07700\u00a0900418,80,*\u00a0myContacts',
+  ],
+  [
     'repeated headings',
     'Name,Phone,Fee\nName,Phone,Fee\nMara Quill,07700 900418,80',
   ],
@@ -174,7 +178,7 @@ test('day and month order comes from the whole column, or is asked', () => {
 
 test('whatever cannot be read is named by row and column', () => {
   const result = read(
-    'Name,DOB,Email,Fee,Status,City\nAda,31/02/1990,ada@,1.234,paused,Leeds\n\n,1990-01-01\nBo,2030-01-01,,,inactive\nCy,1,2,3,4,5,6\nDi,13/1/15\nTotal,,,3',
+    'Name,DOB,Email,Fee,Status,City\nAda,31/02/1990,ada@,1.234,paused,Leeds\n\n,1990-01-01\nBo,2030-01-01,,,inactive\nCy,1,2,3,4,5,6\nDi,13/1/15\nTotal,,,3\n-----',
   );
   expect(
     result.clients.map(({ fullName, archived }) => [fullName, archived]),
@@ -194,6 +198,7 @@ test('whatever cannot be read is named by row and column', () => {
     [6, undefined, 'tooManyCells'],
     [7, 'DOB', 'centuryGuessed'],
     [8, 'Name', 'notAClient'],
+    [9, 'Name', 'notAClient'],
   ]);
 });
 

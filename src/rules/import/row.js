@@ -16,7 +16,7 @@ const NEVER_FREE_TEXT = [
   'active',
 ];
 const FOOTER =
-  /^(?:#|(?:grand |sub)?totals?\b|(?:exported|generated|printed)\b|(?:source|note)s?:|\(?\d+ (?:rows|clients|records))/i;
+  /^(?:#|[-=_*`~.]+$|(?:grand |sub)?totals?\b|(?:exported|generated|printed)\b|(?:source|note)s?:|\(?\d+ (?:rows|clients|records))/i;
 const YES = /^(?:yes|y|true|t|1|x|✓|ja|wahr|oui|vrai|si)$/;
 const NO = /^(?:no|n|false|f|0|nein|falsch|non|faux|nee)$/;
 const CLOSED = /^(?:archived|inactive|closed|discharged|former|ended)$/;
@@ -49,7 +49,7 @@ function nameIn(first) {
     first('fullName') ||
     givenNameFirst(first('surnameFirst')) ||
     parts.join(' ')
-  ).replace(/\s*[\n\t\u00a0]\s*| {2,}/g, ' ');
+  ).replace(/\s*[\n\t]\s*| {2,}/g, ' ');
 }
 
 function isArchived(first, flag) {

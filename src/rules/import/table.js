@@ -9,7 +9,11 @@ const ROWS_ABOVE_HEADINGS = 30;
 const CHUNK = 64 * 1024;
 
 // Spreadsheets keep a number as text with ="0770…" or '0770….
-const cleanCell = cell => cell.trim().replace(/^="(.*)"$|^'(?=[+\d(])/, '$1');
+const cleanCell = cell =>
+  cell
+    .trim()
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .replace(/^="(.*)"$|^'(?=[+\d(])/, '$1');
 
 const headingScore = cells =>
   new Set(
