@@ -76,29 +76,25 @@ const WRITES = [
     6,
     null,
     (_, fields = person()) =>
-      phone.practice.clients
-        .add(fields)
-        .then(({ id }) =>
-          model.clients.push({
-            id,
-            fullName: fields.fullName,
-            tags: JSON.stringify(fields.tags),
-            archived: 0,
-          }),
-        ),
+      phone.practice.clients.add(fields).then(({ id }) =>
+        model.clients.push({
+          id,
+          fullName: fields.fullName,
+          tags: JSON.stringify(fields.tags),
+          archived: 0,
+        }),
+      ),
   ],
   [
     3,
     'clients',
     (row, fields = person()) =>
-      phone.practice.clients
-        .edit(row.id, fields)
-        .then(() =>
-          Object.assign(row, {
-            fullName: fields.fullName,
-            tags: JSON.stringify(fields.tags),
-          }),
-        ),
+      phone.practice.clients.edit(row.id, fields).then(() =>
+        Object.assign(row, {
+          fullName: fields.fullName,
+          tags: JSON.stringify(fields.tags),
+        }),
+      ),
   ],
   [
     2,
