@@ -46,43 +46,44 @@ function Shares({ shares }) {
   );
 }
 
-/** Where the typed sum will go; with no session held yet, the choice of one. */
-export function Split({ clientId }) {
+function SessionChoice({ clientId, ledger }) {
   const { t } = useTranslation();
   const { moment } = useFormats();
   const navigation = useNavigation();
-  const [typed, chosenId] = useWatch({ name: ['amount', 'chosenSessionId'] });
-  const ledger = useLedger(clientId).data;
-  const { amount } = readAmount(typed);
-  if (!ledger) {
-    return null;
-  }
-  const shares = amount ? splitPayment(ledger, amount, chosenId) : null;
   const options = ledger.map(({ id, startAt }) => ({
     value: id,
     title: moment(startAt),
   }));
   return (
     <>
-      {!ledger.some(isCharged) && (
-        <>
-          <Notice tone="accent" text={t('payments.needsSession')}>
-            <LinkButton
-              title={t('sessions.book')}
-              onPress={() =>
-                navigation.navigate(ROUTES.sessionForm, { clientId })
-              }
-            />
-          </Notice>
-          {options.length > 0 && (
-            <ChoiceField
-              name="chosenSessionId"
-              label={t('sessions.one')}
-              placeholder={t('payments.chooseSession')}
-              options={options}
-            />
-          )}
-        </>
+      <Notice tone="accent" text={t('payments.needsSession')}>
+        <LinkButton
+          title={t('sessions.book')}
+          onPress={() => navigation.navigate(ROUTES.sessionForm, { clientId })}
+        />
+      </Notice>
+      {options.length > 0 && (
+        <ChoiceField
+          name="chosenSessionId"
+          label={t('sessions.one')}
+          placeholder={t('payments.chooseSession')}
+          options={options}
+        />
+      )}
+    </>
+  );
+}
+
+/** Where the typed sum will go; with no session held yet, the choice of one. */
+export function Split({ clientId }) {
+  const [typed, chosenId] = useWatch({ name: ['amount', 'chosenSessionId'] });
+  const ledger = useLedger(clientId).data;
+  const { amount } = readAmount(typed);
+  const shares = ledger && amount > 0 && splitPayment(ledger, amount, chosenId);
+  return (
+    <>
+      {ledger && !ledger.some(isCharged) && (
+        <SessionChoice clientId={clientId} ledger={ledger} />
       )}
       {shares && <Shares shares={shares} />}
     </>

@@ -35,8 +35,12 @@ export async function writeRecord(writer, type, body) {
   await writer.write(body);
 }
 
-/** Gives a function for the next `{ type, body }` of a sealed reader, or null at its very end. */
+/**
+ * Gives a function for the next `{ type, body }` of a sealed reader, or null at its
+ * very end. Each body is overwritten by the next.
+ */
 export function readRecords(reader) {
+  const buffer = new Uint8Array(MAX_BODY_BYTES);
   let chunk = new Uint8Array(0);
 
   async function hasMore() {
@@ -47,7 +51,7 @@ export function readRecords(reader) {
   }
 
   async function take(length) {
-    const bytes = new Uint8Array(length);
+    const bytes = buffer.subarray(0, length);
     for (let filled = 0; filled < length;) {
       ensure(await hasMore());
       const piece = chunk.subarray(0, length - filled);

@@ -55,7 +55,7 @@ export async function unpack(next, cabinet) {
   const batches = [];
   const attachments = [];
   while ((record = await next())?.type === RECORD.rows) {
-    batches.push(record.body);
+    batches.push(record.body.slice());
   }
   for (; record?.type === RECORD.attachment; record = await next()) {
     attachments.push(await unpackFile(fromJson(record.body), next, cabinet));
