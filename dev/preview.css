@@ -69,7 +69,7 @@ body > div:has([aria-modal]) {
     [dir='auto']:not([aria-hidden='true'][style*='Material']),
     input,
     textarea
-  ):not(aside *) {
+  ):not(aside *, [aria-hidden='true'] > :only-child) {
   zoom: 2;
 }
 

@@ -93,6 +93,26 @@ test('a file is imported through the screen, once', async ({ page, user }) => {
   await expect(user.text('No one to add')).toBeVisible();
 });
 
+test('a refused form shows every error, scrolled to the first', async ({
+  page,
+  user,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await user.start();
+  await user.home('Clients');
+  await user.tap('Add client');
+  await user.fill({
+    'Default fee (£)': '1e3',
+    'E-mail': 'mara@',
+    'Full name': 'Mara',
+  });
+  await user.tap('Save');
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await expect(user.field('E-mail')).toBeFocused();
+  await expect(user.text('E-mail')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('alert').first()).toBeInViewport({ ratio: 1 });
+});
+
 test('with storage full the form keeps its text, and a retry works', async ({
   user,
 }) => {

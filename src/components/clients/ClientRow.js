@@ -6,7 +6,7 @@ import { inLine, t } from '../../i18n';
 import { dayOf } from '../../rules/days';
 import { highlights } from '../../search';
 import { faces, space, themedStyles } from '../../theme';
-import { Card, Icon, Pill, Stack, Text } from '../ui';
+import { Card, Icon, Pill, Row, Text } from '../ui';
 import { Initials } from './Initials';
 
 function Highlighted({ pieces }) {
@@ -71,48 +71,42 @@ export const ClientRow = memo(function ClientRow({
   return (
     <Card onPress={() => onPress(client)} style={styles.row}>
       <Initials name={client.fullName} />
-      <View style={styles.words}>
-        <Text weight="medium" numberOfLines={2}>
-          {found.fullName ? (
-            <Highlighted pieces={found.fullName} />
-          ) : (
-            client.fullName
-          )}
-        </Text>
-        {details && (
-          <Text variant="caption" ink="secondary" numberOfLines={2}>
-            <Highlighted pieces={details} />
+      <Row grow wrap gap="xs">
+        <View style={styles.words}>
+          <Text weight="medium" numberOfLines={3}>
+            {found.fullName ? (
+              <Highlighted pieces={found.fullName} />
+            ) : (
+              client.fullName
+            )}
           </Text>
+          {details && (
+            <Text variant="caption" ink="secondary" numberOfLines={2}>
+              <Highlighted pieces={details} />
+            </Text>
+          )}
+          <Text variant="caption" ink="secondary">
+            {sessionLine(client, formats, clock.now())}
+          </Text>
+        </View>
+        {client.archived && <Pill tone="quiet" text={t('clients.archived')} />}
+        {owes && (
+          <Pill
+            tone="warning"
+            text={t('payments.due', {
+              amount: formats.roundMoney(client.balance),
+            })}
+          />
         )}
-        <Text variant="caption" ink="secondary">
-          {sessionLine(client, formats, clock.now())}
-        </Text>
-      </View>
-      {owes || client.archived ? (
-        <Stack gap="xs" style={styles.pills}>
-          {client.archived && (
-            <Pill tone="quiet" text={t('clients.archived')} />
-          )}
-          {owes && (
-            <Pill
-              tone="warning"
-              text={t('payments.due', {
-                amount: formats.roundMoney(client.balance),
-              })}
-            />
-          )}
-        </Stack>
-      ) : (
-        <Icon name="chevron-right" />
-      )}
+      </Row>
+      {!owes && !client.archived && <Icon name="chevron-right" />}
     </Card>
   );
 });
 
 const useStyles = themedStyles(palette => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
-  words: { flex: 1 },
-  pills: { alignItems: 'flex-end', maxWidth: '34%', marginLeft: -space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   lit: {
     fontFamily: faces.bold,
     color: palette.text,

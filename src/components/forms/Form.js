@@ -8,12 +8,12 @@ import {
   Loaded,
   Notice,
   Page,
-  Scroll,
   Sheet,
   SheetPage,
   Stack,
   TaskError,
 } from '../ui';
+import { FieldScroll } from './FieldScroll';
 
 /** Pinned under a screen's content, and so above the keyboard. */
 export function Footer({ children }) {
@@ -91,10 +91,10 @@ export function Form({ form, action, icon, footer, children }) {
   const { t } = useTranslation();
   return (
     <FormProvider {...form.fields}>
-      <Scroll narrow>
+      <FieldScroll>
         {form.draft && <DraftNotices draft={form.draft} />}
         {children}
-      </Scroll>
+      </FieldScroll>
       <Footer>
         <TaskError error={form.task.error} />
         {footer || (

@@ -1,13 +1,26 @@
+import { createContext, useContext, useEffect, useRef } from 'react';
 import { useAnnouncement } from '../../hooks/accessibility';
 import { corner, size, space, themedStyles } from '../../theme';
 import { Stack } from './layout';
 import { Text } from './Text';
 
+/** The views of a form's invalid fields, so that it can scroll to the first. */
+export const InvalidFieldsContext = createContext(null);
+
 /** A label over a control, and its error or hint beneath. */
 export function Field({ label, error, hint, grow, children }) {
+  const view = useRef(null);
+  const invalid = useContext(InvalidFieldsContext);
   useAnnouncement(error);
+  useEffect(() => {
+    if (error) {
+      invalid?.add(view);
+    }
+    return () => invalid?.delete(view);
+  }, [error, invalid]);
+
   return (
-    <Stack gap="xs" grow={grow}>
+    <Stack ref={view} collapsable={false} gap="xs" grow={grow}>
       <Text variant="label" ink="secondary" aria-hidden>
         {label}
       </Text>

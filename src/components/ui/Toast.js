@@ -8,7 +8,9 @@ import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 
-const SHOWN_MS = { good: 2200, danger: 7000 };
+const SHOWN_MS = { good: 2200, danger: 5000 };
+// Astride the header's edge, leaving its title and buttons in view.
+const BELOW_BACK = 60;
 
 export function Toast() {
   const styles = useStyles();
@@ -21,7 +23,7 @@ export function Toast() {
   }, [current]);
 
   return (
-    <View role="status" style={[styles.place, { top: top + 10 }]}>
+    <View role="status" style={[styles.place, { top: top + BELOW_BACK }]}>
       {current && (
         <Row gap="sm" style={styles.toast}>
           <Icon
@@ -51,9 +53,8 @@ const useStyles = themedStyles(palette => ({
     pointerEvents: 'none',
   },
   toast: {
-    flex: 1,
-    minHeight: size.control,
-    maxWidth: size.pageColumn - 2 * space.lg,
+    flexShrink: 1,
+    maxWidth: size.formColumn,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: corner.card,

@@ -1,7 +1,7 @@
 export { Button, IconButton, LinkButton } from './buttons';
 export { Card, RowGroup, Rule } from './Card';
 export { Confirmation, TaskError } from './Confirmation';
-export { Field, useFieldBox } from './Field';
+export { Field, InvalidFieldsContext, useFieldBox } from './Field';
 export { FloatingButton } from './FloatingButton';
 export { Icon, IconTile } from './Icon';
 export { Input } from './Input';
