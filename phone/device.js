@@ -15,7 +15,7 @@ import {
 
 /** The Device of src/ports/Device.js, over the native libraries. */
 export function createDevice(libraries) {
-  const { Linking, bootSplash, quickCrypto, restarter } = libraries;
+  const { Linking, bootSplash, quickCrypto, restarter, wakeLock } = libraries;
   const flags = createFlags(libraries);
   return {
     clock: { now: () => Date.now(), elapsed: () => performance.now() },
@@ -33,6 +33,8 @@ export function createDevice(libraries) {
     readFont: createFontReader(libraries),
     dial: number => Linking.openURL(`tel:${number}`),
     openAppSettings: () => Linking.openSettings(),
+    keepAwake: on =>
+      on ? wakeLock.activateKeepAwake() : wakeLock.deactivateKeepAwake(),
     hideSplash: () => bootSplash.hide({ fade: true }),
     restart: async () => restarter.restart(),
     locale: createLocale(libraries),

@@ -1,11 +1,12 @@
 // Every native library, gathered so that the adapters can be handed stand-ins.
 import * as sqlite from '@op-engineering/op-sqlite';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import asyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import netInfo from '@react-native-community/netinfo';
 import * as documentPicker from '@react-native-documents/picker';
+import * as wakeLock from '@sayem314/react-native-keep-awake';
 import { AppState, Linking, Platform } from 'react-native';
 import * as appAuth from 'react-native-app-auth';
 import bootSplash from 'react-native-bootsplash';
@@ -27,9 +28,9 @@ export const libraries = {
   DateTimePickerAndroid,
   Linking,
   appAuth,
+  asyncStorage,
   base64,
   bootSplash,
-  createAsyncStorage,
   documentPicker,
   fetch,
   fileViewer,
@@ -43,4 +44,5 @@ export const libraries = {
   restarter,
   shareSheet,
   sqlite,
+  wakeLock,
 };

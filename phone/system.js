@@ -13,13 +13,10 @@ export const createLifecycle = ({ AppState }) => ({
   },
 });
 
-export function createFlags({ createAsyncStorage }) {
-  const storage = createAsyncStorage('flags');
-  return {
-    read: name => storage.getItem(name),
-    write: (name, text) => storage.setItem(name, text),
-  };
-}
+export const createFlags = ({ asyncStorage }) => ({
+  read: name => asyncStorage.getItem(name),
+  write: (name, text) => asyncStorage.setItem(name, text),
+});
 
 export function createNetwork({ netInfo }) {
   // Left alone, the library asks a Google server every minute on iOS.

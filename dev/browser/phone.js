@@ -88,6 +88,7 @@ export async function createBrowserPhone() {
         'System settings',
         'A phone opens Alcove’s permissions. Here, untick “Camera denied” in the panel.',
       ),
+    keepAwake() {},
     async hideSplash() {},
     restart: async () => location.reload(),
     locale: () => locale,

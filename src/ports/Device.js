@@ -95,6 +95,7 @@
  * readFont(fileName)        the bytes of a font in src/assets/pdfFonts.json
  * dial(number)              opens the dialer; digits with an optional leading +
  * openAppSettings()         the system's page for Alcove's permissions
+ * keepAwake(on)             sync; stops the screen from sleeping, or lets it
  * hideSplash()
  * restart()                 starts the app's JavaScript afresh
  *

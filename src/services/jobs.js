@@ -2,9 +2,10 @@ import { Failure } from '../ports/Failure';
 
 /**
  * Work that spans several transactions or files. Locking asks each job to stop
- * through its signal, and waits for it before the database closes.
+ * through its signal, and waits for it before the database closes. The screen
+ * stays on meanwhile, because a sleeping phone would stop the work.
  */
-export function createJobs() {
+export function createJobs(device) {
   const running = new Map();
   let stopped = false;
 
@@ -21,10 +22,12 @@ export function createJobs() {
       }
       const result = work(controller.signal);
       running.set(controller, result);
+      device.keepAwake(true);
       try {
         return await result;
       } finally {
         running.delete(controller);
+        device.keepAwake(running.size > 0);
       }
     },
     async stop() {

@@ -16,8 +16,8 @@ import { createSettings } from './settings';
 
 /** Everything that an unlocked app can do, over one open database. */
 export async function openPractice(given) {
-  const { db } = given;
-  const parts = { ...given, jobs: createJobs() };
+  const { db, device } = given;
+  const parts = { ...given, jobs: createJobs(device) };
   parts.drafts = createDrafts(parts);
   parts.changes = createChanges(parts);
   parts.settings = createSettings(parts);

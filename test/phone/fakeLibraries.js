@@ -108,10 +108,11 @@ export async function createFakeLibraries(platform) {
       toByteArray: text => new Uint8Array(Buffer.from(text, 'base64')),
     },
     bootSplash: { hide: resolving() },
-    createAsyncStorage: () => ({
+    asyncStorage: {
       getItem: async name => flags.get(name) ?? null,
       setItem: async (name, text) => flags.set(name, text),
-    }),
+    },
+    wakeLock: { activateKeepAwake: jest.fn(), deactivateKeepAwake: jest.fn() },
     documentPicker: {
       errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
       pick: jest.fn(),

@@ -111,6 +111,7 @@ export async function createPhone({ backupStore } = {}) {
       return fontBytes(fileName);
     },
     dial: async number => phone.dialled.push(number),
+    keepAwake: on => (phone.awake = on),
     async hideSplash() {},
     locale: () => ({
       tag: 'en-GB',
