@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { CrashBoundary } from './components/CrashBoundary';
-import { Toast } from './components/ui';
+import { Curtain, Toast } from './components/ui';
 import { StillnessContext, useSystemStillness } from './hooks/accessibility';
 import { AppContext } from './hooks/app';
 import { i18n } from './i18n';
@@ -39,7 +40,7 @@ export function App(handedIn) {
   const [app] = useState(() => assemble(handedIn));
   const isDark = useColorScheme() === 'dark';
   const still = useSystemStillness();
-  const lock = useLock();
+  const lock = useLock(useShallow(({ curtained, ...state }) => state));
   const Current = BY_STATUS[lock.status];
 
   useEffect(() => {
@@ -55,6 +56,7 @@ export function App(handedIn) {
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
             <CrashBoundary app={app}>
               <Current {...lock} />
+              <Curtain />
               <Toast />
             </CrashBoundary>
           </StillnessContext>

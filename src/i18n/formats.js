@@ -46,7 +46,9 @@ export function createFormats({ locale, clock }, currency) {
     return amount => format().format(amount / 100);
   }
 
-  const [exact, whole] = [2, 0].map(moneyFormat);
+  const [fractional, whole, usual] = [2, 0, undefined].map(moneyFormat);
+  // The yen has no decimals, unless someone has typed some.
+  const exact = amount => (amount % 100 === 0 ? usual : fractional)(amount);
   const time = instant =>
     lightFormat(instant, uses24Hour ? 'HH:mm' : 'h:mm\u00a0aaa');
   const shortDay = withYearIfNotThis({
@@ -77,7 +79,7 @@ export function createFormats({ locale, clock }, currency) {
         amount: exact(Math.abs(amount)),
       });
     },
-    roundMoney: amount => (amount % 100 === 0 ? whole : exact)(amount),
+    roundMoney: amount => (amount % 100 === 0 ? whole : fractional)(amount),
     get currencySign() {
       return whole(0).replace(/[\d\s\u200e\u200f]/g, '');
     },

@@ -20,7 +20,10 @@ export function createDrafts({ db, device }) {
   async function write(draft) {
     draft.queued = true;
     try {
-      await db.write(sql => replaceDraft(sql, draft));
+      // A save ahead in the queue may have ended the draft.
+      await db.write(
+        sql => unwritten.has(draft.id) && replaceDraft(sql, draft),
+      );
       if (unwritten.get(draft.id) === draft) {
         unwritten.delete(draft.id);
       }

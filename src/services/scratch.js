@@ -12,6 +12,7 @@ export function createScratch(device) {
   const { files, picker } = device;
   const unsettled = new Set();
   let openPickers = 0;
+  let lost = [];
 
   // What cannot be removed now goes in a later sweep.
   const quietly = work => work.catch(() => {});
@@ -41,7 +42,12 @@ export function createScratch(device) {
     remove,
     sweep,
     // An export is encrypted, and may still be on its way to another app at a lock.
-    sweepAtLaunch: () => Promise.all([sweep(), remove(EXPORTS)]),
+    async sweepAtLaunch() {
+      lost = (await quietly(files.list(PICKS))) ?? [];
+      await Promise.all([sweep(), remove(EXPORTS)]);
+    },
+    /** The picks that were under way when the app last ended, given once. */
+    takeLostPicks: () => lost.splice(0),
     newExportFolder: () => newFolder(EXPORTS),
     newViewFolder: () => remove(VIEWS).then(() => newFolder(VIEWS)),
 

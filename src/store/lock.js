@@ -5,4 +5,5 @@ export const useLock = create(() => ({
   status: 'locked',
   problem: null,
   practice: null,
+  curtained: false,
 }));

@@ -155,6 +155,12 @@ test('a client deleted during a backup is whole in it, and their file goes after
   ).toBe(true);
 });
 
+test('the screen stays on for just as long as a backup runs', async () => {
+  const awake = new Set();
+  await backUp(phone, { onProgress: () => awake.add(phone.awake) });
+  expect([...awake, phone.awake]).toEqual([true, false]);
+});
+
 test('the reminder comes only for changes over 14 days old', async () => {
   const overdueAfter = async days => {
     phone.skipTime({ wall: days * DAY });

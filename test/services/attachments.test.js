@@ -151,6 +151,29 @@ test('a crash at any write leaves a row and its file, or neither', async () => {
   expect(cuts).toBeGreaterThan(15);
 });
 
+test('a viewer that never answers holds up no lock', async () => {
+  const id = await attach(phone, sessionId, {
+    bytes: Buffer.from('Dear doctor'),
+  });
+  await new Promise(resolve => {
+    phone.device.viewer.open = () => new Promise(resolve);
+    phone.practice.attachments.open(id);
+  });
+  await phone.gate.lock();
+  expect(phone.diskHolds('Dear doctor')).toBe(false);
+});
+
+test('a pick lost with a killed app is owned up to, once', async () => {
+  attach(phone, sessionId, new Promise(() => {}));
+  await listed();
+  await phone.kill();
+  const { attachments } = await phone.launch();
+  await expect(Promise.all(attachments.resume())).rejects.toMatchObject({
+    code: 'pickLost',
+  });
+  expect(attachments.resume()).toEqual([]);
+});
+
 describe('a lock', () => {
   const bytes = someBytes(3 * CHUNK_BYTES);
 

@@ -42,6 +42,41 @@ test('a cancelled prompt does not come back by itself', async () => {
   expect(phone.prompts).toBe(2);
 });
 
+test('the records stay curtained from leaving until the lock is decided', async () => {
+  await phone.setActive(false);
+  const returning = phone.setActive(true);
+  expect(phone.curtained).toBe(true);
+  await returning;
+  expect(phone).toMatchObject({ status: 'open', curtained: false });
+});
+
+test.each([false, true])(
+  'an unlock left half done for hours asks again (keystore withheld: %s)',
+  async withheld => {
+    await phone.gate.lock();
+    const { keystore } = phone.device;
+    const { read } = keystore;
+    let returning;
+    jest.spyOn(keystore, 'read').mockImplementationOnce(async name => {
+      Object.assign(phone.faults, {
+        promptAnswer: 'cancelled',
+        keystoreFails: withheld,
+      });
+      await phone.setActive(false);
+      phone.skipTime({ wall: 480 * MINUTE });
+      returning = phone.setActive(true);
+      return read(name);
+    });
+    await phone.gate.unlock();
+    await returning;
+    expect(phone).toMatchObject({
+      status: 'locked',
+      problem: null,
+      prompts: 3,
+    });
+  },
+);
+
 test('a write in flight finishes, and after that nothing answers', async () => {
   const { practice } = phone;
   await namesFound(phone);
@@ -88,6 +123,16 @@ describe('drafts', () => {
     expect(await phone.practice.drafts.list()).toEqual([
       { id: draftId, form: 'ClientForm', params: {}, fullName: 'Mara' },
     ]);
+  });
+
+  test('a keystroke during the save does not bring it back', async () => {
+    const saving = phone.practice.clients.add(
+      clientFields({ fullName: 'Mara' }),
+      { draftId },
+    );
+    type('Mara.');
+    await saving;
+    expect(await phone.practice.drafts.list()).toEqual([]);
   });
 
   test('saving ends it, and a failed save does not', async () => {

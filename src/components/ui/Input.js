@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { RevealContext } from '../../hooks/reveal';
 import {
   faces,
   size,
@@ -22,8 +23,16 @@ export function InputBox({
 }) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  const box = useRef(null);
+  const reveal = useContext(RevealContext);
+
+  function follow(hasFocus) {
+    setFocused(hasFocus);
+    reveal?.(hasFocus ? box : null);
+  }
+
   return (
-    <View style={[useFieldBox({ focused, error }), style]}>
+    <View ref={box} style={[useFieldBox({ focused, error }), style]}>
       {before}
       <TextInput
         aria-label={label}
@@ -32,8 +41,8 @@ export function InputBox({
         spellCheck={false}
         importantForAutofill="no"
         placeholderTextColor={usePalette().secondary}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onFocus={() => follow(true)}
+        onBlur={() => follow(false)}
         style={[
           styles.input,
           props.multiline && styles.lines,

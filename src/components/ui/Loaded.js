@@ -22,6 +22,7 @@ function Placeholder() {
   return (
     late && (
       <Stack
+        accessible
         role="progressbar"
         aria-label={t('state.loading')}
         style={styles.blocks}

@@ -40,6 +40,7 @@ export function Progress({ task, label, figure, caption }) {
         caption={caption}
       />
       <View
+        accessible
         role="progressbar"
         aria-label={label}
         aria-valuemin={0}

@@ -13,7 +13,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSpring } from '../../hooks/accessibility';
 import { column, corner, shadow, size, space, themedStyles } from '../../theme';
 import { IconButton } from './buttons';
+import { Curtain } from './Curtain';
 import { Row } from './layout';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 
 const CloseContext = createContext(null);
@@ -56,6 +58,8 @@ export function Sheet({ onClose, children }) {
           <View style={styles.handle} />
           <CloseContext value={onClose}>{children}</CloseContext>
         </Animated.View>
+        <TapGuard />
+        <Curtain />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -81,6 +85,7 @@ export function SheetPage({ title, text, children }) {
       </Row>
       {Boolean(text) && <Text ink="secondary">{text}</Text>}
       {children}
+      <TapGuard />
     </ScrollView>
   );
 }

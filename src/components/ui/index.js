@@ -1,6 +1,7 @@
 export { Button, IconButton, LinkButton } from './buttons';
 export { Card, RowGroup, Rule } from './Card';
 export { Confirmation, TaskError } from './Confirmation';
+export { Curtain } from './Curtain';
 export { Field, InvalidFieldsContext, useFieldBox } from './Field';
 export { FloatingButton } from './FloatingButton';
 export { Icon, IconTile } from './Icon';
@@ -21,6 +22,7 @@ export { SectionTitle } from './SectionTitle';
 export { Segments } from './Segments';
 export { Select } from './Select';
 export { Sheet, SheetPage } from './Sheet';
+export { TapGuard } from './TapGuard';
 export { Text } from './Text';
 export { Toast } from './Toast';
 export { Toggle } from './Toggle';

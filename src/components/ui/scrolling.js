@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RevealContext, useReveal } from '../../hooks/reveal';
 import { column, size, space } from '../../theme';
 import { useIsTab } from './Page';
 
@@ -16,18 +18,24 @@ export function useClearance() {
   };
 }
 
-export function Scroll({ narrow, ...props }) {
+export function Scroll({ ref, narrow, ...props }) {
   const paddingBottom = useClearance().content;
+  const ownRef = useRef(null);
+  const { reveal, ...watching } = useReveal(ref ?? ownRef);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.content,
-        narrow && styles.narrow,
-        { paddingBottom },
-      ]}
-      {...props}
-    />
+    <RevealContext value={reveal}>
+      <ScrollView
+        ref={ref ?? ownRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          narrow && styles.narrow,
+          { paddingBottom },
+        ]}
+        {...watching}
+        {...props}
+      />
+    </RevealContext>
   );
 }
 
@@ -38,7 +46,8 @@ const Between = () => <View style={styles.between} />;
 // Otherwise FlashList keeps its place and hides a row added at the top.
 const FOLLOW_TOP = { disabled: true };
 
-const idOf = item => item.id;
+// Rows hold no state, so a cell stays in its place and only its words change.
+const placeOf = (_, index) => String(index);
 
 /** A virtualised list of cards. */
 export function List(props) {
@@ -46,7 +55,7 @@ export function List(props) {
   return (
     <View style={styles.list}>
       <FlashList
-        keyExtractor={idOf}
+        keyExtractor={placeOf}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FOLLOW_TOP}
         ItemSeparatorComponent={Between}

@@ -45,6 +45,9 @@ export const backup = {
   done_one: 'Backed up, except 1 damaged attachment',
   done_other: 'Backed up, except {{count}} damaged attachments',
   failed: 'The backup didn’t finish',
+  lockedOut: 'The backup stopped when Alcove locked. Back up again.',
+  restoreLockedOut:
+    'The restore stopped when Alcove locked. Nothing was changed.',
   damaged:
     '{{fileName}} ({{name}}, {{when}}) is damaged or missing, and was left out. Older backups were all kept, as one may hold it.',
   connected: 'Connected',

@@ -15,6 +15,8 @@ export const failure = {
   fileEmpty: 'This file is empty.',
   fileUnreadable:
     'The phone couldn’t read this file. If it is in the cloud, download it first.',
+  pickLost:
+    'Alcove closed before the file you were picking was saved. Pick it again.',
   fileDamaged: 'This attachment is damaged and can’t be opened.',
   accessDenied:
     'Alcove isn’t allowed to use the camera or photos. The other choices still work.',

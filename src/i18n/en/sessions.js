@@ -81,6 +81,10 @@ export const sessions = {
   scope: 'Which sessions',
   thisOne: 'This one',
   thisAndLater: 'This and later',
+  showAll: 'Show all',
+  moveTitle: 'Give this session to another client?',
+  movesWith: 'It leaves the record of {{name}}, with {{things}}.',
+  move: 'Move the session',
   editScopeTitle: 'Change which sessions?',
   editScopeText_one:
     '1 later session in this series is still scheduled. A note stays with this one.',

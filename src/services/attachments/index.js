@@ -6,12 +6,12 @@ import {
   MAX_ATTACHMENTS,
   MAX_ATTACHMENT_BYTES,
   typeOf,
-  viewerFileName,
 } from '../../rules/attachment';
 import { dayOf, timeOf } from '../../rules/days';
 import { newId } from '../ids';
 import { createPace } from '../pace';
 import { CHUNK_BYTES } from '../sealing';
+import { createViewing } from './viewing';
 
 async function checkRoom(sql, sessionId) {
   await selectRow(sql, 'sessions', sessionId);
@@ -105,31 +105,6 @@ export function createAttachments({
     }, cancel);
   }
 
-  async function view(id, { signal, onProgress }) {
-    const attachment = await db.read(sql => selectRow(sql, 'attachments', id));
-    const pace = createPace(device, signal);
-    const reader = await cabinet.open(attachment);
-    const folder = await scratch.newViewFolder();
-    const path = `${folder}/${viewerFileName(attachment)}`;
-    const onClose = () => scratch.remove(folder);
-    try {
-      let done = 0;
-      for (let bytes; (bytes = await reader.next()); done += bytes.length) {
-        onProgress?.({ done, total: attachment.sizeBytes });
-        await files.append(path, bytes);
-        await pace();
-      }
-      await device.viewer.open(path, {
-        name: attachment.fileName,
-        mimeType: attachment.mimeType,
-        onClose,
-      });
-    } catch (error) {
-      await onClose();
-      throw error;
-    }
-  }
-
   const waiting = scratch.unsettledPicks().filter(({ sessionId }) => sessionId);
 
   return {
@@ -143,10 +118,14 @@ export function createAttachments({
     },
 
     /** Attaches what was picked while the app was locked; a promise for each. */
-    resume: () => waiting.splice(0).map(pick => finish(pick)),
+    resume: () => [
+      ...waiting.splice(0).map(pick => finish(pick)),
+      ...scratch
+        .takeLostPicks()
+        .map(() => Promise.reject(new Failure('pickLost'))),
+    ],
 
-    open: (id, { signal: cancel, onProgress } = {}) =>
-      jobs.run(signal => view(id, { signal, onProgress }), cancel),
+    open: createViewing({ db, device, cabinet, scratch, jobs }),
 
     remove: id =>
       jobs.run(async () => {

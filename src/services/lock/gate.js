@@ -15,7 +15,7 @@ const BLOCKS_OPENING = [
 
 /**
  * Unlocking opens the database and locking closes it. `show` is given each new
- * `{ status, problem, practice }`, where status is locked, unlocking,
+ * `{ status, problem, practice, curtained }`, where status is locked, unlocking,
  * noScreenLock, trouble or open.
  */
 export function createGate({ device, backupStore, show, report }) {
@@ -24,12 +24,25 @@ export function createGate({ device, backupStore, show, report }) {
   const { timeZone } = device.locale();
   let state = { status: 'locked' };
   let closing = Promise.resolve();
+  let opening = null;
   let promptOnReturn = true;
   let away = null;
 
   function enter(status, { problem = null, practice = null } = {}) {
-    state = { status, problem, practice };
+    state = { status, problem, practice, curtained: Boolean(practice && away) };
     show(state);
+  }
+
+  async function open(freshStart) {
+    await closing;
+    if (freshStart) {
+      await addVault(device);
+    }
+    const vault = await openVault(device);
+    enter('open', {
+      practice: await openPractice({ device, backupStore, scratch, ...vault }),
+    });
+    device.flags.write(LAST_UNLOCK, String(clock.now())).catch(report);
   }
 
   async function unlock({ freshStart = false } = {}) {
@@ -54,24 +67,16 @@ export function createGate({ device, backupStore, show, report }) {
         });
         return;
       }
-      await closing;
-      if (freshStart) {
-        await addVault(device);
-      }
-      const vault = await openVault(device);
-      enter('open', {
-        practice: await openPractice({
-          device,
-          backupStore,
-          scratch,
-          ...vault,
-        }),
-      });
-      device.flags.write(LAST_UNLOCK, String(clock.now())).catch(report);
+      opening = open(freshStart);
+      await opening;
     } catch (error) {
       report(error);
+      // A phone that has been locked meanwhile withholds the key, and that is no trouble.
+      promptOnReturn = away !== null;
       const problem =
-        error.code === 'cancelled' ? null : (error.code ?? 'unexpected');
+        error.code === 'cancelled' || away
+          ? null
+          : (error.code ?? 'unexpected');
       enter(BLOCKS_OPENING.includes(problem) ? 'trouble' : 'locked', {
         problem,
       });
@@ -103,6 +108,7 @@ export function createGate({ device, backupStore, show, report }) {
       elapsed: clock.elapsed(),
       timer: state.practice && setTimeout(lockUntilReturn, timeout()),
     };
+    enter(state.status, state);
   }
 
   async function comeBack() {
@@ -112,18 +118,24 @@ export function createGate({ device, backupStore, show, report }) {
       await device.restart();
       return;
     }
-    if (away && state.practice) {
+    const left = away;
+    await Promise.allSettled([opening]);
+    if (left && state.practice) {
       // One clock stops in sleep and the other can be set back, so ask both.
-      const wall = clock.now() - away.wall;
+      const wall = clock.now() - left.wall;
       if (
         wall < 0 ||
-        Math.max(wall, clock.elapsed() - away.elapsed) >= timeout()
+        Math.max(wall, clock.elapsed() - left.elapsed) >= timeout()
       ) {
         lockUntilReturn();
       }
     }
+    if (!lifecycle.isActive()) {
+      return;
+    }
     clearTimeout(away?.timer);
     away = null;
+    enter(state.status, state);
     if (state.practice && !(await screenLock.isSet())) {
       lockUntilReturn();
     }
