@@ -1,4 +1,4 @@
-import { dayOf, instantOf } from '../../src/rules/days';
+import { dayOf, daysBetween, instantOf } from '../../src/rules/days';
 import { METHODS } from '../../src/rules/payment';
 import { endOf } from '../../src/rules/session';
 import { newClient } from '../../src/services/clients';
@@ -45,6 +45,7 @@ export function createBook(device) {
       { time, unpaid = 0, unmarked = false },
     ) {
       const habit = rows.clients.length - 1;
+      const repeatWeeks = daysBetween(days[0], days[1]) / 7;
       const times = days.map(day => ({
         startAt: instantOf(day, time),
         durationMin: 50,
@@ -65,6 +66,8 @@ export function createBook(device) {
           updatedAt: at,
           clientId,
           seriesId: clientId,
+          repeatWeeks,
+          seriesWeek: i * repeatWeeks,
           mode: MODES[habit % MODES.length],
           status,
           fee,

@@ -39,7 +39,7 @@ export function BackingUp({ children }) {
         result.damaged.length > 0 ? 'danger' : 'good',
       );
     },
-    { toastErrors: t('backup.failed') },
+    { toastErrors: t('backup.failed'), ifLocked: t('backup.lockedOut') },
   );
   return (
     <BackingUpContext value={{ ...task, damaged }}>{children}</BackingUpContext>

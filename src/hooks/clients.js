@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { ROUTES } from '../navigation/routes';
 import { cleanPhone, dialString, isPhone } from '../rules/phone';
 import { toast } from '../store/toast';
@@ -78,6 +79,8 @@ export function useStartClient(options) {
   const { clock } = useApp().device;
   const { drafts } = usePractice();
   return text => {
+    // A screen that opens under the keyboard is not told that it is there.
+    Keyboard.dismiss();
     const params = text ? { startedAt: clock.now() } : {};
     if (text) {
       // It travels as a draft, because route params never hold a name.

@@ -5,9 +5,10 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useId, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { draftOf, resume } from '../rules/draft';
 import { draftIdOf } from '../services/drafts';
 import { useApp } from './app';
 import { refreshRecords, usePractice } from './practice';
@@ -46,10 +47,10 @@ export function useCheckedForm({ initial, rules, submit, cancelOnLeave }) {
  */
 export function useFormStart(params, read) {
   const practice = usePractice();
-  const { name: form, key } = useRoute();
+  const { name: form } = useRoute();
   const draftId = draftIdOf(form, params);
   return useQuery({
-    queryKey: ['form', key],
+    queryKey: ['form', useId()],
     queryFn: async () => ({
       form,
       params,
@@ -63,9 +64,9 @@ export function useFormStart(params, read) {
 /** Whether this screen had a draft when it opened. */
 export function useHasDraft(params) {
   const { drafts } = usePractice();
-  const { name, key } = useRoute();
+  const { name } = useRoute();
   const { data } = useQuery({
-    queryKey: ['draft', key],
+    queryKey: ['draft', useId()],
     queryFn: () => drafts.read(draftIdOf(name, params)),
   });
   return Boolean(data);
@@ -79,14 +80,6 @@ export function useDiscardDraft() {
     [drafts, queryClient],
   );
 }
-
-const changedFrom = (initial, values) =>
-  Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(initial[name]),
-    ),
-  );
 
 /**
  * A checked form that keeps what is typed as a draft and asks before dropping it.
@@ -110,7 +103,7 @@ export function useDraftedForm({ start, rules, ask, save, done }) {
   }
 
   const { fields, task } = useCheckedForm({
-    initial: { ...start.initial, ...start.typed },
+    initial: resume(start),
     rules,
     async submit(values, answer) {
       const asked = !answer && (await ask?.(values));
@@ -126,12 +119,9 @@ export function useDraftedForm({ start, rules, ask, save, done }) {
       fields.subscribe({
         formState: { values: true },
         callback({ values }) {
-          const changes = changedFrom(start.initial, values);
-          const any = Object.keys(changes).length > 0;
-          setChanged(any);
-          if (any && !finished.current) {
-            // An edit keeps only its changes, so an old draft cannot undo newer ones.
-            const typed = start.editing ? changes : values;
+          const typed = draftOf(start, values);
+          setChanged(Boolean(typed));
+          if (typed && !finished.current) {
             drafts.keep({
               form: start.form,
               params: start.params,
@@ -145,6 +135,12 @@ export function useDraftedForm({ start, rules, ask, save, done }) {
       }),
     [crashReports, discard, drafts, fields, start],
   );
+
+  // iOS can freeze when a sheet opens as a swipe back is being refused.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !changed });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [changed, navigation]);
 
   const askToLeave = go =>
     changed && !finished.current ? setLeaving({ go }) : go();

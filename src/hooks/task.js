@@ -14,9 +14,10 @@ export const wasCalledOff = error =>
 /**
  * Something the user sets going. `run(input)` calls `work(input, { signal,
  * onProgress })`, once however often it is tapped. A failure lands in `error` and,
- * with `toastErrors` (true, or the words to use), in a toast.
+ * with `toastErrors` (true, or the words to use), in a toast. `ifLocked` is said
+ * when a lock stops it.
  */
-export function useTask(work, { toastErrors, cancelOnLeave } = {}) {
+export function useTask(work, { toastErrors, ifLocked, cancelOnLeave } = {}) {
   const { crashReports } = useApp();
   const [state, setState] = useState(IDLE);
   const running = useRef(null);
@@ -38,6 +39,10 @@ export function useTask(work, { toastErrors, cancelOnLeave } = {}) {
       setState(IDLE);
     } catch (thrown) {
       crashReports.report(thrown);
+      const byLock = wasCalledOff(thrown) && !running.current.signal.aborted;
+      if (byLock && ifLocked) {
+        toast(ifLocked, 'danger');
+      }
       const error = wasCalledOff(thrown) ? null : thrown;
       setState({ ...IDLE, error });
       if (error && toastErrors) {

@@ -6,8 +6,8 @@ import { MAX_PHONE_LENGTH, cleanPhone, isPhone } from './phone';
 
 // Each field takes text as typed and gives the value to store. Its messages
 // are keys under `invalid` in the catalogue.
-export const MAX_LINE_LENGTH = 200;
-export const MAX_TEXT_LENGTH = 100_000;
+const MAX_LINE_LENGTH = 200;
+const MAX_TEXT_LENGTH = 100_000;
 export const MAX_DURATION_MIN = 1440;
 
 const EMAIL =

@@ -1,7 +1,7 @@
 import { westernDigits } from './digits';
 
 // Money is whole hundredths everywhere.
-export const MAX_AMOUNT = 99_999_999_999;
+const MAX_AMOUNT = 99_999_999_999;
 
 const SIGN =
   '(?:[A-Z]{0,2}\\p{Sc}|[A-Z]{3}|eur|usd|gbp|chf|[Kk]r\\.?|Fr\\.?|Rs\\.?|Rp|zł|Kč|Ft|lei|TL|R|円|元|원)';

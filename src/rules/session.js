@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { dayOf, daysBetween, instantOf, shiftDay, timeOf } from './days';
+import { dayOf, instantOf, timeOf } from './days';
 import {
   amount,
   day,
@@ -73,60 +73,3 @@ export const overlap = (a, b) =>
   b.status !== 'cancelled' &&
   a.startAt < endOf(b) &&
   b.startAt < endOf(a);
-
-/** Each start of a booking, at the same time on the wall clock. */
-export function startsOf({
-  day: firstDay,
-  time,
-  repeat: { weeks, times = 1 },
-}) {
-  return Array.from({ length: times }, (_, i) =>
-    instantOf(shiftDay(firstDay, i * weeks * 7), time),
-  );
-}
-
-/**
- * What an edit of `edited` makes of a session in its series. Only what the edit
- * changed carries over, so a session keeps its own fee or hour otherwise.
- */
-export function followEdit(session, edited, fields) {
-  const days = daysBetween(dayOf(edited.startAt), fields.day);
-  const newTime = fields.time !== timeOf(edited.startAt);
-  const follow = name =>
-    (fields[name] === edited[name] ? session : fields)[name];
-  return {
-    startAt:
-      days === 0 && !newTime
-        ? session.startAt
-        : instantOf(
-            shiftDay(dayOf(session.startAt), days),
-            newTime ? fields.time : timeOf(session.startAt),
-          ),
-    clientId: fields.clientId,
-    durationMin: follow('durationMin'),
-    mode: follow('mode'),
-    fee: follow('fee'),
-  };
-}
-
-/** Why deleting "this and later" leaves a later session, or null if it goes. */
-export function reasonToSpare(session) {
-  const reasons = {
-    outcome: session.status !== 'scheduled',
-    notes: session.notes,
-    payments: session.paymentCount,
-    attachments: session.attachmentCount,
-    draft: session.draftCount,
-  };
-  return Object.keys(reasons).find(name => reasons[name]) ?? null;
-}
-
-/** The first coming week in which this session's weekday is not yet booked. */
-export function nextFreeDay(session, upcoming, now) {
-  const booked = new Set(upcoming.map(({ startAt }) => dayOf(startAt)));
-  let next = dayOf(session.startAt);
-  do {
-    next = shiftDay(next, 7);
-  } while (booked.has(next) || instantOf(next, timeOf(session.startAt)) < now);
-  return next;
-}

@@ -14,7 +14,8 @@ import {
   selectUpcoming,
 } from '../db/sessions';
 import { dayOf, daysOfMonth, spanOf } from '../rules/days';
-import { likelyStart, nextFreeDay, sessionAsTyped } from '../rules/session';
+import { nextFreeDay } from '../rules/series';
+import { likelyStart, sessionAsTyped } from '../rules/session';
 
 async function readInFull(sql, id) {
   const session = await selectRow(sql, 'sessions', id);

@@ -2,24 +2,22 @@ import { resettle } from '../db/ledger';
 import { deleteRow, insertRows, selectRow, updateRow } from '../db/rows';
 import { selectLaterInSeries, selectSessionsNear } from '../db/sessions';
 import {
-  endOf,
   followEdit,
-  overlap,
+  reachedByEdit,
   reasonToSpare,
   startsOf,
-} from '../rules/session';
+} from '../rules/series';
+import { endOf, overlap } from '../rules/session';
 import { newId } from './ids';
 
 /** The sessions that an edit reaches, each with the `changed` columns. */
 async function planEdit(sql, id, fields, andLater) {
   const edited = await selectRow(sql, 'sessions', id);
   const later = andLater ? await selectLaterInSeries(sql, edited) : [];
-  return [edited, ...later.filter(({ status }) => status === 'scheduled')].map(
-    session => ({
-      session,
-      changed: followEdit(session, edited, fields),
-    }),
-  );
+  return [edited, ...reachedByEdit(edited, later, fields)].map(session => ({
+    session,
+    changed: followEdit(session, edited, fields),
+  }));
 }
 
 /** Booking, changing and deleting sessions. */
@@ -53,11 +51,14 @@ export function createSessions({ db, device, changes, cabinet, jobs }) {
     book: (fields, options) =>
       changes.commit(async (sql, now) => {
         const { clientId, durationMin, mode, fee, notes } = fields;
-        const seriesId = fields.repeat.weeks ? newId(device) : null;
+        const repeatWeeks = fields.repeat.weeks;
+        const seriesId = repeatWeeks ? newId(device) : null;
         const sessions = startsOf(fields).map((startAt, i) => ({
           id: newId(device),
           clientId,
           seriesId,
+          repeatWeeks,
+          seriesWeek: i * repeatWeeks,
           startAt,
           durationMin,
           mode,

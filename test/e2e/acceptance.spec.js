@@ -1,6 +1,6 @@
 const { readFileSync } = require('node:fs');
 const { readPdf } = require('../support/readPdf');
-const { PHOTO, expect, storedBlocks, test } = require('./fixtures');
+const { PHOTO, expect, expectRows, storedBlocks, test } = require('./fixtures');
 
 const holding = async (page, pattern) =>
   (await storedBlocks(page))
@@ -27,7 +27,7 @@ test('check 2: a new client is found, offline and after a reload', async ({
   async function expectHerAlone() {
     await user.search('quil');
     await expect(user.text('1 match')).toBeVisible();
-    await expect(user.button(/No sessions yet$/)).toHaveText([/Mara Quill/]);
+    await expectRows(user.button(/No sessions yet$/), [/Mara Quill/]);
   }
   await user.start();
   await context.setOffline(true);
@@ -198,16 +198,13 @@ test('check 10: a wrong PIN changes nothing, and the right one restores', async 
   await user.startRestore('000000');
   await expect(user.text('PIN incorrect')).toBeVisible();
   await user.search('');
-  await expect(user.button(/No sessions yet$/)).toHaveText([/Mara Quill/]);
+  await expectRows(user.button(/No sessions yet$/), [/Mara Quill/]);
 
   await user.startRestore('135790');
   await user.tap('Replace and restore', 'Unlock');
   await user.unlock();
   await user.home('Clients');
-  await expect(user.button(/No sessions yet$/)).toHaveText([
-    /Mara Quill/,
-    /Oya Tan/,
-  ]);
+  await expectRows(user.button(/No sessions yet$/), [/Mara Quill/, /Oya Tan/]);
 });
 
 test('check 11: deleting a client takes their sessions and files', async ({

@@ -14,11 +14,8 @@ async function readRecords(page, user) {
   const screens = [];
   const read = async landmark => {
     await user.text(landmark).first().waitFor();
-    screens.push(
-      (await page.locator('#phone').innerText())
-        .replace(/.\s+(Backup restored|Backed up|Session booked)\s*$/u, '')
-        .trim(),
-    );
+    await expect(page.getByRole('status')).toBeEmpty();
+    screens.push((await page.locator('#phone').innerText()).split('\n').sort());
   };
   await user.search('');
   await read('2 clients');

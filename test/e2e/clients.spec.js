@@ -1,4 +1,4 @@
-const { expect, test } = require('./fixtures');
+const { expect, expectRows, test } = require('./fixtures');
 
 const ROW = /(Next|Last seen|No sessions yet)/;
 
@@ -8,7 +8,7 @@ test('search ranks, counts archived matches, forgives, and offers to add', async
   await user.start('sample');
   await user.home('Clients');
   await user.field('Search clients').pressSequentially('quil');
-  await expect(user.button(ROW)).toHaveText([
+  await expectRows(user.button(ROW), [
     /Mara Quill/,
     /Rosa Quílez/,
     /Inés Aquilino/,
@@ -22,13 +22,13 @@ test('search ranks, counts archived matches, forgives, and offers to add', async
 
   await user.search('jonh smith');
   await expect(user.text('Close matches')).toBeVisible();
-  await expect(user.button(ROW)).toHaveText([/John Smith/]);
+  await expectRows(user.button(ROW), [/John Smith/]);
 
   await user.search('Zebedee Fox');
   await user.tap('Add “Zebedee Fox”', 'Add tag anxiety', 'Save');
   await expect(user.text('anxiety')).toBeVisible();
   await user.tap('Back');
-  await expect(user.button(ROW)).toHaveText([/Zebedee Fox/]);
+  await expectRows(user.button(ROW), [/Zebedee Fox/]);
 });
 
 test('every match can be scrolled to, and a new search starts from the top', async ({
@@ -86,7 +86,7 @@ test('a file is imported through the screen, once', async ({ page, user }) => {
   await user.button('Column Nickname: Tags').waitFor();
   await user.tap('Add 2 clients');
   await user.fill({ 'Search clients': 'bix' });
-  await expect(user.button(ROW)).toHaveText([/Tobias Emil Renwick.*Tag: Bix/]);
+  await expectRows(user.button(ROW), [/Tobias Emil Renwick.*Tag: Bix/]);
 
   await user.tap('Settings', 'Import clients');
   await user.chooseFile('Choose a CSV file', file);

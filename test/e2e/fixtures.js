@@ -23,6 +23,21 @@ const test = base.extend({
   },
 });
 
+/** Rows from top to bottom, which in a recycling list is not the document's order. */
+const expectRows = (rows, patterns) =>
+  expect
+    .poll(() =>
+      rows.evaluateAll(all =>
+        all
+          .sort(
+            (a, b) =>
+              a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+          )
+          .map(row => row.textContent),
+      ),
+    )
+    .toEqual(patterns.map(pattern => expect.stringMatching(pattern)));
+
 /** The phone's stored files, as `{ path, text }` for each block. */
 const storedBlocks = page =>
   page.evaluate(async () => {
@@ -53,4 +68,4 @@ const PHOTO = {
   ]),
 };
 
-module.exports = { test, expect, storedBlocks, PHOTO };
+module.exports = { test, expect, expectRows, storedBlocks, PHOTO };

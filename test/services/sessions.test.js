@@ -134,6 +134,26 @@ test('"this and later" moves those still scheduled, and carries only what change
   ]);
 });
 
+test('a series moves to the new weekday even after one session was moved alone', async () => {
+  const [first, second] = await weekly(3, {
+    repeat: { weeks: 2, times: 3 },
+    day: '2037-01-10',
+  });
+  expect(
+    (await diary.formStart({ sessionId: first.id, bookNext: true })).initial
+      .day,
+  ).toBe('2037-02-21');
+  await sessions.edit(second.id, fields({ day: '2037-01-26', time: '15:00' }));
+  await sessions.edit(second.id, fields({ day: '2037-01-27', time: '15:00' }), {
+    andLater: true,
+  });
+  expect((await stored()).map(onWall)).toEqual([
+    '2037-01-10 17:00',
+    '2037-01-27 15:00',
+    '2037-02-10 15:00',
+  ]);
+});
+
 test('deleting "this and later" spares those that hold anything', async () => {
   const series = await weekly(7);
   await sessions.mark(series[2].id, 'noShow');

@@ -10,7 +10,7 @@ import { Initials } from './Initials';
 // The header cuts a name off at two lines, so a long one is repeated in full.
 const LONG_NAME = 24;
 
-export function Fact({ label, grow, children }) {
+function Fact({ label, grow, children }) {
   return (
     <Stack gap="hair" grow={grow}>
       <Text variant="caption" ink="secondary">

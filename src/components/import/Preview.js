@@ -109,7 +109,7 @@ export function Preview({
   return (
     <List
       data={preview[list]}
-      keyExtractor={(_, index) => `${list}${index}`}
+
       renderItem={({ item }) => (
         <RowGroup>
           {item.code ? <Problem problem={item} /> : <Person client={item} />}

@@ -6,7 +6,7 @@ import { useFormats } from '../../hooks/settings';
 import { useTask } from '../../hooks/task';
 import { countsInWords } from '../../i18n';
 import { dayOf } from '../../rules/days';
-import { reasonToSpare } from '../../rules/session';
+import { holdingsOf, reasonToSpare } from '../../rules/series';
 import { toast } from '../../store/toast';
 import { Confirmation, Notice, Segments, Text } from '../ui';
 
@@ -16,7 +16,7 @@ export function DeleteSession({ session }) {
   const navigation = useNavigation();
   const { sessions } = usePractice();
   const [andLater, setAndLater] = useState(false);
-  const { later, notes, payments, attachments } = session;
+  const { later } = session;
   const spared = later.filter(reasonToSpare);
   const going = andLater ? later.length - spared.length : 0;
   const task = useTask(async () => {
@@ -24,11 +24,7 @@ export function DeleteSession({ session }) {
     navigation.goBack();
     toast(t('sessions.deleted', { count: going + 1 }));
   });
-  const things = countsInWords({
-    notes: notes ? 1 : 0,
-    payments: payments.length,
-    attachments: attachments.length,
-  });
+  const things = countsInWords(holdingsOf(session));
   const details = {
     name: session.client.fullName,
     when: formats.moment(session.startAt),

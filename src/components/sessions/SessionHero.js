@@ -9,7 +9,7 @@ import { ROUTES } from '../../navigation/routes';
 import { dayOf } from '../../rules/days';
 import { OUTCOMES } from '../../rules/session';
 import { size, space } from '../../theme';
-import { Button, Card, Icon, Row, Stack, Text, Touch } from '../ui';
+import { Button, Card, Icon, Row, Stack, TapGuard, Text, Touch } from '../ui';
 import { StatusPill } from './SessionRow';
 
 export function SessionHero({ session }) {
@@ -62,6 +62,7 @@ export function SessionHero({ session }) {
               onPress={() => marking.run(status)}
             />
           ))}
+          <TapGuard key={session.status} />
         </Row>
       </Stack>
     </Card>

@@ -1,10 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDraftedForm, useFormStart, useHasDraft } from '../../hooks/forms';
 import { usePractice } from '../../hooks/practice';
-import { useFormats } from '../../hooks/settings';
-import { dayOf } from '../../rules/days';
 import { noteRules } from '../../rules/session';
 import { DraftNotices, TextField } from '../forms';
 import {
@@ -14,10 +13,10 @@ import {
   Row,
   Rule,
   SectionTitle,
-  Stack,
   TaskError,
   Text,
 } from '../ui';
+import { PreviousNote } from './PreviousNote';
 
 function NoteForm({ start, close }) {
   const { t } = useTranslation();
@@ -56,9 +55,9 @@ function NoteForm({ start, close }) {
 }
 
 function NoteEditor({ session, close }) {
-  const start = useFormStart({ sessionId: session.id }, () => ({
+  const start = useFormStart({ sessionId: session.id }, async ({ diary }) => ({
     editing: true,
-    initial: { notes: session.notes ?? '' },
+    initial: { notes: (await diary.session(session.id)).notes ?? '' },
   }));
   return (
     <Loaded query={start}>
@@ -67,13 +66,11 @@ function NoteEditor({ session, close }) {
   );
 }
 
-/** The session's note, edited in place, and the one before it. */
-export function SessionNotes({ session }) {
+function Notes({ session, inFront }) {
   const { t } = useTranslation();
-  const formats = useFormats();
   const hadDraft = useHasDraft({ sessionId: session.id });
   const [chosen, setEditing] = useState(null);
-  const editing = chosen ?? hadDraft;
+  const editing = inFront && (chosen ?? hadDraft);
   const { notes, previous } = session;
   return (
     <>
@@ -93,20 +90,18 @@ export function SessionNotes({ session }) {
             </Text>
           )}
           {!editing && previous && <Rule />}
-          {previous && (
-            <Stack gap="hair">
-              <Text variant="caption" ink="secondary">
-                {t('sessions.lastTime', {
-                  date: formats.shortDate(dayOf(previous.startAt)),
-                })}
-              </Text>
-              <Text variant="small" ink="secondary" selectable>
-                {previous.notes}
-              </Text>
-            </Stack>
-          )}
+          {previous && <PreviousNote previous={previous} />}
         </Card>
       )}
     </>
   );
+}
+
+/**
+ * The session's note, edited in place, and the one before it. Behind another
+ * screen the editor closes, and on return it starts again from its draft.
+ */
+export function SessionNotes({ session }) {
+  const inFront = useIsFocused();
+  return <Notes key={inFront} session={session} inFront={inFront} />;
 }

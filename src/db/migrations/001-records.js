@@ -37,10 +37,14 @@ export const records = [
   ) STRICT`,
   'CREATE INDEX entriesByClient ON caseEntries (clientId, date, createdAt)',
 
+  // seriesWeek is the week of its series for which a session was booked. It stays
+  // when that session alone is moved.
   `CREATE TABLE sessions (
     id TEXT PRIMARY KEY,
     clientId TEXT NOT NULL REFERENCES clients (id) ON DELETE CASCADE,
     seriesId TEXT,
+    repeatWeeks INTEGER NOT NULL DEFAULT 0,
+    seriesWeek INTEGER NOT NULL DEFAULT 0,
     startAt INTEGER NOT NULL,
     durationMin INTEGER NOT NULL CHECK (durationMin BETWEEN 1 AND 1440),
     mode TEXT NOT NULL CHECK (mode IN ('inPerson', 'video', 'phone')),

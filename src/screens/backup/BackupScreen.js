@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BackupList } from '../../components/backup/BackupList';
 import { BackupOptions } from '../../components/backup/BackupOptions';
@@ -24,7 +25,9 @@ function Backups({ status }) {
   const { backup } = usePractice();
   const online = useOnline();
   const backingUp = useBackingUp();
-  const backups = useBackups(status.connected && online === true);
+  const backups = useBackups(
+    useIsFocused() && status.connected && online === true,
+  );
   const connecting = useTask(async () => {
     await backup.connect();
     backingUp.reset();
@@ -42,7 +45,7 @@ function Backups({ status }) {
       {online === false && (
         <Notice tone="warning" icon="wifi-off" text={t('failure.offline')} />
       )}
-      <TaskError error={error} />
+      <TaskError error={error?.code !== 'offline' && error} />
       {error?.code === 'driveSignedOut' && (
         <Button
           title={t('backup.reconnect')}

@@ -36,12 +36,15 @@ export function RestoreScreen({ route: { params: chosen } }) {
   const [unlocked, setUnlocked] = useState(null);
   const when = moment(chosen.createdAt);
 
-  const restoring = useTask(async (_, controls) => {
-    setUnlocked(null);
-    await backup.restore(unlocked, controls);
-    gate.lock();
-    toast(t('backup.restored'));
-  });
+  const restoring = useTask(
+    async (_, controls) => {
+      setUnlocked(null);
+      await backup.restore(unlocked, controls);
+      gate.lock();
+      toast(t('backup.restored'));
+    },
+    { ifLocked: t('backup.restoreLockedOut') },
+  );
   const checking = useTask(async () => {
     restoring.reset();
     try {

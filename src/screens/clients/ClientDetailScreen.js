@@ -21,7 +21,7 @@ import { useClientSessions } from '../../hooks/sessions';
 import { ROUTES } from '../../navigation/routes';
 
 const under = (heading, sessions) =>
-  sessions.length > 0 ? [{ id: heading, heading }, ...sessions] : [];
+  sessions.length > 0 ? [{ heading }, ...sessions] : [];
 
 const PARTS = {
   entries: {

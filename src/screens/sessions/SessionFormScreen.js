@@ -7,11 +7,14 @@ import {
   DayField,
   Form,
   FormPage,
-  Question,
   SegmentsField,
   TextField,
   TimeField,
 } from '../../components/forms';
+import {
+  EditQuestion,
+  consequencesOf,
+} from '../../components/sessions/EditQuestion';
 import { OverlapNotice } from '../../components/sessions/OverlapNotice';
 import { Row, Select } from '../../components/ui';
 import { useClient } from '../../hooks/clients';
@@ -71,13 +74,10 @@ function SessionForm({ start, route, navigation }) {
   const { t } = useTranslation();
   const { sessions } = usePractice();
   const { editing } = start;
-  const later = editing
-    ? editing.later.filter(({ status }) => status === 'scheduled').length
-    : 0;
   const form = useDraftedForm({
     start,
     rules: sessionRules,
-    ask: () => later > 0,
+    ask: fields => editing && consequencesOf(editing, fields),
     async save(fields, options) {
       if (editing) {
         await sessions.edit(editing.id, fields, options);
@@ -140,19 +140,7 @@ function SessionForm({ start, route, navigation }) {
       />
       {!editing && <RepeatFields />}
       <TextField name="notes" label={t('sessions.notes')} multiline />
-      {form.question && (
-        <Question
-          form={form}
-          title={t('sessions.editScopeTitle')}
-          text={t('sessions.editScopeText', { count: later })}
-          answers={[
-            { title: t('sessions.thisOne'), andLater: false },
-            { title: t('sessions.thisAndLater'), andLater: true },
-          ]}
-        >
-          <OverlapNotice sessionId={editing.id} andLater />
-        </Question>
-      )}
+      {form.question && <EditQuestion form={form} session={editing} />}
     </Form>
   );
 }

@@ -42,7 +42,7 @@ export function CurrencyScreen({ navigation }) {
     <Page title={t('settings.currency')}>
       <List
         data={listed}
-        keyExtractor={({ code }) => code}
+
         ListHeaderComponent={
           <ListHead>
             <SearchBox
