@@ -1,16 +1,22 @@
 import { settle } from '../rules/balance';
 import { updateRow } from './rows';
 
-export const selectLedger = async (sql, clientId) => {
+export async function selectLedger(sql, clientId) {
   const { ledger } = await sql.one(
-    `SELECT json_group_array(json_object('id', id, 'startAt', startAt, 'status', status,
-        'fee', fee, 'paid', paid, 'owed', owed)) AS ledger
+    `SELECT json_group_array(json_array(id, startAt, status, fee, paid, owed)) AS ledger
       FROM (SELECT id, startAt, status, fee, paid, owed FROM sessions
         WHERE clientId = ? ORDER BY startAt, id)`,
     [clientId],
   );
-  return JSON.parse(ledger);
-};
+  return JSON.parse(ledger).map(([id, startAt, status, fee, paid, owed]) => ({
+    id,
+    startAt,
+    status,
+    fee,
+    paid,
+    owed,
+  }));
+}
 
 /**
  * Stores the client's balance and what each session still owes, so that lists

@@ -6,7 +6,14 @@ import {
   notifyManager,
   useQuery,
 } from '@tanstack/react-query';
-import { createContext, useContext, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 
 // The default waits for a timer, which costs a search result a frame.
 notifyManager.setScheduler(queueMicrotask);
@@ -64,12 +71,17 @@ export function useLongList(key, read, options) {
     options,
   );
 
-  function more() {
-    if (!query.isPlaceholderData && query.data?.total > limit) {
-      // Doubling keeps the whole scroll linear, though each page is read from the top.
-      setGrown({ list, limit: limit * 2 });
-    }
-  }
+  // `more` never changes, so a list need not be drawn again until its rows do.
+  const longer = useRef(null);
+  useLayoutEffect(() => {
+    // Doubling keeps the whole scroll linear, though each page is read from the top.
+    longer.current = !query.isPlaceholderData &&
+      query.data?.total > limit && { list, limit: limit * 2 };
+  });
+  const more = useCallback(
+    () => longer.current && setGrown(longer.current),
+    [],
+  );
 
   return { query, more };
 }

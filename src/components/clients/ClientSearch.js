@@ -1,12 +1,5 @@
 import throttle from 'lodash.throttle';
-import {
-  memo,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useClientSearch } from '../../hooks/clients';
@@ -14,10 +7,7 @@ import { MAX_QUERY_LENGTH } from '../../search';
 import { column, size, space } from '../../theme';
 import {
   Button,
-  LinkButton,
-  List,
   Loaded,
-  Notice,
   Placard,
   Row,
   Scroll,
@@ -26,7 +16,7 @@ import {
   Text,
   Toggle,
 } from '../ui';
-import { ClientRow } from './ClientRow';
+import { SearchResults } from './SearchResults';
 
 // Two frames: a held-down key is thinned out, and no typist waits.
 const SEARCH_EVERY_MS = 32;
@@ -54,67 +44,6 @@ const SearchText = memo(function SearchText({ onSearch, autoFocus }) {
     />
   );
 });
-
-function Results({ found, onEnd, onChoose, onAdd, onShowArchived }) {
-  const { t } = useTranslation();
-  const { text, clients, total, archivedTotal, close } = found;
-  const list = useRef(null);
-  useLayoutEffect(() => {
-    list.current.scrollToTop({ animated: false });
-  }, [text]);
-
-  const add = (
-    <Button
-      title={t('search.addTyped', { text })}
-      tone="accent"
-      onPress={() => onAdd(text)}
-    />
-  );
-  const footer = (
-    <Stack style={styles.footer}>
-      {onShowArchived && archivedTotal > 0 && (text !== '' || total === 0) && (
-        <Notice
-          icon="archive-outline"
-          text={t(
-            total
-              ? 'search.archivedToo'
-              : text
-                ? 'search.archivedOnly'
-                : 'search.allArchived',
-            { count: archivedTotal },
-          )}
-        >
-          <LinkButton title={t('search.show')} onPress={onShowArchived} />
-        </Notice>
-      )}
-      {close && total + archivedTotal === 0 ? (
-        <Placard
-          icon="account-search-outline"
-          title={t('search.noneTitle')}
-          text={t('search.noneText')}
-        >
-          {add}
-        </Placard>
-      ) : (
-        text !== '' && (close || total === 0) && add
-      )}
-    </Stack>
-  );
-
-  return (
-    <List
-      ref={list}
-      data={clients}
-      drawDistance={120}
-      keyboardDismissMode="on-drag"
-      onEndReached={onEnd}
-      ListFooterComponent={footer}
-      renderItem={({ item }) => (
-        <ClientRow client={item} typed={text} onPress={onChoose} />
-      )}
-    />
-  );
-}
 
 /** The search field over the client list. With no clients it offers to add one, or `otherStart`. */
 export function ClientSearch({ otherStart, autoFocus, ...handlers }) {
@@ -162,12 +91,10 @@ export function ClientSearch({ otherStart, autoFocus, ...handlers }) {
       </Stack>
       <Loaded query={query}>
         {() => (
-          <Results
+          <SearchResults
             found={found}
             onEnd={more}
-            onShowArchived={
-              includeArchived ? null : () => setIncludeArchived(true)
-            }
+            onShowArchived={includeArchived ? null : setIncludeArchived}
             {...handlers}
           />
         )}
@@ -182,5 +109,4 @@ const styles = StyleSheet.create({
     padding: space.lg,
     paddingBottom: space.hair,
   },
-  footer: { paddingTop: space.md },
 });

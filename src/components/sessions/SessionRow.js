@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '../../hooks/settings';
@@ -29,7 +30,7 @@ export function StatusPill({ status, raised }) {
 }
 
 /** Headed by the client's name or, with `byDate`, the day. `dated` adds the day to a name. */
-export function SessionRow({ session, byDate, dated }) {
+export const SessionRow = memo(function SessionRow({ session, byDate, dated }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
@@ -65,7 +66,7 @@ export function SessionRow({ session, byDate, dated }) {
       </Row>
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   row: { flexDirection: 'row', alignItems: 'center' },

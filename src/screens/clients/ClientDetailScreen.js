@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClientMenu } from '../../components/clients/ClientMenu';
 import { ProfileCard } from '../../components/clients/ProfileCard';
@@ -58,6 +58,8 @@ function Item({ item }) {
   );
 }
 
+const drawItem = ({ item }) => <Item item={item} />;
+
 export function ClientDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { clientId } = route.params;
@@ -69,6 +71,10 @@ export function ClientDetailScreen({ route, navigation }) {
     sessions: useClientSessions(clientId),
   }[part];
   const { icon, form, itemsOf } = PARTS[part];
+  const items = useMemo(
+    () => (query.data ? itemsOf(query.data) : []),
+    [itemsOf, query.data],
+  );
   const client = profile.data;
   const words = name =>
     t(`clients.parts.${part}.${name}`, { count: query.data?.total ?? 0 });
@@ -94,9 +100,9 @@ export function ClientDetailScreen({ route, navigation }) {
       <Loaded query={profile}>
         {() => (
           <List
-            data={query.data ? itemsOf(query.data) : []}
+            data={items}
             getItemType={kindOf}
-            renderItem={({ item }) => <Item item={item} />}
+            renderItem={drawItem}
             onEndReached={more}
             ListEmptyComponent={
               <Loaded query={query}>
