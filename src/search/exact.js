@@ -33,9 +33,7 @@ export function findExact(shelves, readings, { includeArchived, limit }) {
 
   function scanShelf({ entries }) {
     entries.forEach(({ id, key, archived }) => {
-      const reading = readings.find(all =>
-        all.every(word => key.indexOf(word) >= 0),
-      );
+      const reading = readingHeld(key, readings);
       archivedTotal += reading && archived ? 1 : 0;
       if (reading && (includeArchived || !archived)) {
         total += 1;
@@ -107,6 +105,20 @@ export function findExact(shelves, readings, { includeArchived, limit }) {
     total,
     archivedTotal,
   };
+}
+
+function readingHeld(key, readings) {
+  for (let i = 0; i < readings.length; i++) {
+    const words = readings[i];
+    let held = 0;
+    while (held < words.length && key.indexOf(words[held]) >= 0) {
+      held += 1;
+    }
+    if (held === words.length) {
+      return words;
+    }
+  }
+  return null;
 }
 
 // Used again by every search: the words as typed, and another form of a number.

@@ -10,6 +10,8 @@ import { FOLD_VERSION, createClientIndex } from '../search';
 
 // Long enough for a frame to be drawn between two pieces of background work.
 const IDLE_MS = 20;
+// Scanning serves until the first screens after an unlock have been drawn.
+const SETTLED_MS = 400;
 
 /** The client index, and the rows of whichever matches are on show. */
 export function createSearch({ db, device, changes }) {
@@ -45,17 +47,20 @@ export function createSearch({ db, device, changes }) {
     return loading;
   }
 
-  function warmWhenIdle() {
+  function warmWhenIdle(wait = IDLE_MS) {
     clearTimeout(idle);
     if (!dropped) {
       idle = setTimeout(() => {
         if (!index) {
           // A failure here is met again, and shown, by the first search.
-          loaded().then(warmWhenIdle, () => {});
+          loaded().then(
+            () => warmWhenIdle(SETTLED_MS),
+            () => {},
+          );
         } else if (index.warmOne()) {
           warmWhenIdle();
         }
-      }, IDLE_MS);
+      }, wait);
     }
   }
 
