@@ -36,4 +36,4 @@ export function countsInWords(counts) {
 
 /** What to tell the user about an error. Its own message is never shown. */
 export const explain = error =>
-  t([`failure.${error.code}`, 'failure.unexpected'], error.details);
+  t([`failure.${error.code}`, 'failure.unexpected']);
