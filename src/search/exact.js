@@ -4,6 +4,10 @@ import { newSifting, sift } from './sift';
 
 const { clz32 } = Math;
 
+// Used again by every search: the words as typed, and another form of a number.
+const typed = newSifting();
+const phoneForm = newSifting();
+
 /** The first `limit` clients that hold every word of a reading, and the counts. */
 export function findExact(shelves, readings, { includeArchived, limit }) {
   const [words] = readings;
@@ -19,14 +23,10 @@ export function findExact(shelves, readings, { includeArchived, limit }) {
   function list(id, rank) {
     if (rank < closedFrom) {
       ranks[rank].push(id);
-      const inNames = ranks[WORD_START].length + ranks[MID_NAME].length;
-      if (inNames + ranks[TAG_OR_PHONE].length >= limit) {
-        closedFrom =
-          inNames < limit
-            ? TAG_OR_PHONE
-            : ranks[WORD_START].length < limit
-              ? MID_NAME
-              : WORD_START;
+      let listed = 0;
+      for (let better = WORD_START; better < closedFrom; better++) {
+        listed += ranks[better].length;
+        closedFrom = listed >= limit ? better : closedFrom;
       }
     }
   }
@@ -50,26 +50,17 @@ export function findExact(shelves, readings, { includeArchived, limit }) {
   function listBlock(entries, block, shown) {
     const named = typed.inName[block];
     const atStart = typed.atStart[block];
-    const worthy =
-      closedFrom === MID_NAME
-        ? atStart
-        : closedFrom === TAG_OR_PHONE
-          ? named
-          : shown;
-    for (let left = shown & worthy; left !== 0; left &= left - 1) {
+    const inNames = closedFrom === MID_NAME ? atStart : named;
+    let left = closedFrom > TAG_OR_PHONE ? shown : shown & inNames;
+    for (; left !== 0; left &= left - 1) {
       const bit = left & -left;
       const { id, key } = entries[block * 32 + 31 - clz32(bit)];
-      if (bit & named) {
-        list(
-          id,
-          rankedByGrams
-            ? bit & atStart
-              ? WORD_START
-              : MID_NAME
-            : rankOf(key, words),
-        );
-      } else {
+      if (!(bit & named)) {
         list(id, TAG_OR_PHONE);
+      } else if (rankedByGrams) {
+        list(id, bit & atStart ? WORD_START : MID_NAME);
+      } else {
+        list(id, rankOf(key, words));
       }
     }
   }
@@ -120,10 +111,6 @@ function readingHeld(key, readings) {
   }
   return null;
 }
-
-// Used again by every search: the words as typed, and another form of a number.
-const typed = newSifting();
-const phoneForm = newSifting();
 
 function addPhoneForm(blocks, more) {
   for (let left = more; left !== 0; left &= left - 1) {

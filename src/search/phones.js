@@ -21,7 +21,13 @@ function homeForms(digits) {
   const code = CALLING_CODE.exec(digits)?.[0] ?? digits;
   const own = digits.slice(code.length);
   const prefixes = ['', '0', TRUNK_PREFIXES[code] ?? '0'];
-  return own ? [...new Set(prefixes)].map(prefix => prefix + own) : [];
+  // At home an Argentine mobile has 15 after its area code, of 2 to 4 digits.
+  const areas = code === '549' ? [2, 3, 4] : [];
+  const forms = [
+    ...prefixes.map(prefix => prefix + own),
+    ...areas.map(end => `0${own.slice(0, end)}15${own.slice(end)}`),
+  ];
+  return own ? [...new Set(forms)] : [];
 }
 
 /** What a stored number is searched as. */
