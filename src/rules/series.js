@@ -15,10 +15,13 @@ const isMoved = ({ startAt }, { day, time }) =>
 const changedFields = (edited, fields) =>
   SHARED_FIELDS.filter(name => fields[name] !== edited[name]);
 
-/** The later sessions that "this and later" would change. */
+/** The later sessions that "this and later" would change. One postponed from an earlier week stays put. */
 export const reachedByEdit = (edited, later, fields) =>
   isMoved(edited, fields) || changedFields(edited, fields).length > 0
-    ? later.filter(({ status }) => status === 'scheduled')
+    ? later.filter(
+        ({ status, seriesWeek }) =>
+          status === 'scheduled' && seriesWeek > edited.seriesWeek,
+      )
     : [];
 
 /**

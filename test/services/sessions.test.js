@@ -154,6 +154,19 @@ test('a series moves to the new weekday even after one session was moved alone',
   ]);
 });
 
+test('a postponed earlier session is not dragged back by "this and later"', async () => {
+  const [first, second] = await weekly(3);
+  await sessions.edit(first.id, fields({ day: '2027-04-02', time: '17:00' }));
+  await sessions.edit(second.id, fields({ day: '2027-03-30', time: '09:00' }), {
+    andLater: true,
+  });
+  expect((await stored()).map(onWall)).toEqual([
+    '2027-04-02 17:00',
+    '2027-03-30 09:00',
+    '2027-04-06 09:00',
+  ]);
+});
+
 test('deleting "this and later" spares those that hold anything', async () => {
   const series = await weekly(7);
   await sessions.mark(series[2].id, 'noShow');
