@@ -8,10 +8,10 @@ import {
   refreshRecords,
 } from './hooks/practice';
 import { FormatsContext, useSettings } from './hooks/settings';
-import { wasCalledOff } from './hooks/task';
 import { explain, t } from './i18n';
 import { createFormats } from './i18n/formats';
 import { Screens } from './navigation/Screens';
+import { wasCalledOff } from './ports/Failure';
 import { toast } from './store/toast';
 
 function WithFormats({ children }) {

@@ -1,15 +1,12 @@
 import throttle from 'lodash.throttle';
 import { useEffect, useRef, useState } from 'react';
 import { explain } from '../i18n';
+import { wasCalledOff } from '../ports/Failure';
 import { toast } from '../store/toast';
 import { useApp } from './app';
 
 const IDLE = { busy: false, progress: null, error: null };
 const PROGRESS_EVERY_MS = 100;
-
-// The user cancelled or the app locked: there is nothing to explain.
-export const wasCalledOff = error =>
-  error.code === 'cancelled' || error.code === 'locked';
 
 /**
  * Something the user sets going. `run(input)` calls `work(input, { signal,

@@ -10,3 +10,7 @@ export class Failure extends Error {
     this.cause = cause;
   }
 }
+
+/** The user cancelled or the app locked: there is nothing to explain. */
+export const wasCalledOff = error =>
+  error.code === 'cancelled' || error.code === 'locked';

@@ -31,7 +31,7 @@ async function upcomingAtOtherFee(sql, clientId, fee, now) {
   );
 }
 
-export function createClients({ db, device, changes, search, cabinet, jobs }) {
+export function createClients({ db, device, changes, search, cabinet }) {
   return {
     get: id => db.read(sql => selectClient(sql, id)),
     tags: () => db.read(selectTags),
@@ -104,11 +104,10 @@ export function createClients({ db, device, changes, search, cabinet, jobs }) {
       }),
 
     remove: id =>
-      jobs.run(async () => {
-        await changes.commit(sql => deleteRow(sql, 'clients', id), {
+      cabinet.sweepAfter(() =>
+        changes.commit(sql => deleteRow(sql, 'clients', id), {
           saved: search.remove,
-        });
-        await cabinet.sweep();
-      }),
+        }),
+      ),
   };
 }

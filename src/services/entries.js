@@ -32,7 +32,6 @@ export function createEntries({ db, device, changes }) {
         options,
       ),
 
-    remove: (id, options) =>
-      changes.commit(sql => deleteRow(sql, 'caseEntries', id), options),
+    remove: id => changes.commit(sql => deleteRow(sql, 'caseEntries', id)),
   };
 }

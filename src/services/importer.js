@@ -26,13 +26,11 @@ export function createImporter({ db, device, changes, search, scratch, jobs }) {
         if (!picked) {
           return null;
         }
-        const size = await device.files.size(picked.path);
-        if (!size || size > MAX_IMPORT_BYTES) {
-          throw new Failure(size ? 'tooLarge' : 'fileEmpty');
-        }
         return {
           name: picked.name,
-          text: decode(await device.files.read(picked.path, 0, size)),
+          text: decode(
+            await device.files.read(picked.path, 0, picked.sizeBytes),
+          ),
         };
       } catch (error) {
         throw error.code === 'tooLarge' ? new Failure('importTooLarge') : error;
@@ -42,9 +40,8 @@ export function createImporter({ db, device, changes, search, scratch, jobs }) {
     },
 
     /** The file as read, with its clients parted into `fresh` and already `known`. */
-    preview: (text, options, { signal: cancel, onProgress } = {}) =>
-      jobs.run(async signal => {
-        const pace = createPace(device, signal);
+    preview: (text, options, controls) =>
+      jobs.run(async ({ pace, onProgress }) => {
         const steps = readInSteps(text, {
           ...options,
           today: dayOf(device.clock.now()),
@@ -66,7 +63,7 @@ export function createImporter({ db, device, changes, search, scratch, jobs }) {
           await pace();
         }
         return preview;
-      }, cancel),
+      }, controls),
 
     /** All or none. Like any write, it finishes before a lock closes the database. */
     add: (clients, { signal, onProgress } = {}) =>

@@ -1,4 +1,5 @@
 import { Failure } from '../ports/Failure';
+import { createPace } from './pace';
 
 /**
  * Work that spans several transactions or files. Locking asks each job to stop
@@ -10,8 +11,8 @@ export function createJobs(device) {
   let stopped = false;
 
   return {
-    /** Runs `work(signal)`; the signal also follows the user's `cancel` signal. */
-    async run(work, cancel) {
+    /** Runs `work({ signal, pace, onProgress })`; its signal also follows the user's. */
+    async run(work, { signal: cancel, onProgress } = {}) {
       if (stopped) {
         throw new Failure('locked');
       }
@@ -20,7 +21,12 @@ export function createJobs(device) {
       if (cancel?.aborted) {
         controller.abort();
       }
-      const result = work(controller.signal);
+      const { signal } = controller;
+      const result = work({
+        signal,
+        pace: createPace(device, signal),
+        onProgress,
+      });
       running.set(controller, result);
       device.keepAwake(true);
       try {

@@ -69,11 +69,11 @@ export function createPayments({ db, device, changes }) {
         await recountPaid(sql, [sessionId]);
       }, options),
 
-    remove: (id, options) =>
+    remove: id =>
       changes.commit(async sql => {
         const { sessionId } = await selectRow(sql, 'payments', id);
         await deleteRow(sql, 'payments', id);
         await recountPaid(sql, [sessionId]);
-      }, options),
+      }),
   };
 }

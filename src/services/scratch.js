@@ -1,3 +1,4 @@
+import { Failure } from '../ports/Failure';
 import { randomHex } from './ids';
 
 const PICKS = 'cache/picks';
@@ -22,6 +23,15 @@ export function createScratch(device) {
     const folder = `${parent}/${randomHex(device, 8)}`;
     await files.makeFolder(folder);
     return folder;
+  }
+
+  // A picker may report no size, or a wrong one.
+  async function measure(path, maxBytes) {
+    const size = await files.size(path);
+    if (!size || size > maxBytes) {
+      throw new Failure(size ? 'tooLarge' : 'fileEmpty');
+    }
+    return size;
   }
 
   async function sweepPicks() {
@@ -52,8 +62,8 @@ export function createScratch(device) {
     newViewFolder: () => remove(VIEWS).then(() => newFolder(VIEWS)),
 
     /**
-     * Opens a picker. The pick's `file` is a promise of `{ path, name, mimeType }`
-     * or null, and its copy is spared by sweeps until `settle` is called.
+     * Opens a picker. The pick's `file` is a promise of `{ path, name, mimeType,
+     * sizeBytes }` or null, and sweeps spare its copy until `settle` is called.
      */
     pick(source, { maxBytes, sessionId }) {
       const pick = { source, sessionId };
@@ -64,7 +74,13 @@ export function createScratch(device) {
           pick.folder = await newFolder(PICKS);
           const path = `${pick.folder}/copy`;
           const picked = await picker.pick(source, { path, maxBytes });
-          return picked && { ...picked, path };
+          return (
+            picked && {
+              ...picked,
+              path,
+              sizeBytes: await measure(path, maxBytes),
+            }
+          );
         } finally {
           openPickers -= 1;
         }

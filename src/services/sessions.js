@@ -21,7 +21,7 @@ async function planEdit(sql, id, fields, andLater) {
 }
 
 /** Booking, changing and deleting sessions. */
-export function createSessions({ db, device, changes, cabinet, jobs }) {
+export function createSessions({ db, device, changes, cabinet }) {
   return {
     /** The sessions that a booking, or an edit of session `id`, would overlap. */
     overlaps: (fields, { id, andLater } = {}) =>
@@ -111,8 +111,8 @@ export function createSessions({ db, device, changes, cabinet, jobs }) {
       }),
 
     remove: (id, { andLater } = {}) =>
-      jobs.run(async () => {
-        await changes.commit(async sql => {
+      cabinet.sweepAfter(() =>
+        changes.commit(async sql => {
           const session = await selectRow(sql, 'sessions', id);
           const later = andLater ? await selectLaterInSeries(sql, session) : [];
           for (const gone of [
@@ -122,8 +122,7 @@ export function createSessions({ db, device, changes, cabinet, jobs }) {
             await deleteRow(sql, 'sessions', gone.id);
           }
           await resettle(sql, session.clientId);
-        });
-        await cabinet.sweep();
-      }),
+        }),
+      ),
   };
 }

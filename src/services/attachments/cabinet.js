@@ -8,7 +8,7 @@ import { createSealedReader, createSealedWriter, sealedSize } from '../sealing';
 const FORMAT = new TextEncoder().encode('alcove attachment 1');
 
 /** One database's attachment files, each under a random name and its own key. */
-export function createCabinet({ device, db, folder }) {
+export function createCabinet({ device, db, folder, jobs }) {
   const { files, crypto } = device;
   const drawer = `${folder}/attachments`;
   let holds = 0;
@@ -36,6 +36,13 @@ export function createCabinet({ device, db, folder }) {
 
   return {
     sweep,
+
+    /** Runs `deleteRows`, then removes the files that went with them, before any lock. */
+    sweepAfter: deleteRows =>
+      jobs.run(async () => {
+        await deleteRows();
+        await sweep();
+      }),
 
     /** Keeps every file in place while `work` reads them or adds rows for new ones. */
     async hold(work) {

@@ -9,7 +9,6 @@ import {
 } from '../../rules/attachment';
 import { dayOf, timeOf } from '../../rules/days';
 import { newId } from '../ids';
-import { createPace } from '../pace';
 import { CHUNK_BYTES } from '../sealing';
 import { createViewing } from './viewing';
 
@@ -38,12 +37,8 @@ export function createAttachments({
   }
 
   /** The file is whole before its row exists; a file left without one is swept. */
-  async function store({ source, sessionId }, picked, { signal, onProgress }) {
-    const sizeBytes = await files.size(picked.path);
-    if (!sizeBytes || sizeBytes > MAX_ATTACHMENT_BYTES) {
-      throw new Failure(sizeBytes ? 'tooLarge' : 'fileEmpty');
-    }
-    const pace = createPace(device, signal);
+  async function store({ source, sessionId }, picked, { pace, onProgress }) {
+    const { sizeBytes } = picked;
     const { localPath, fileKey, write, end } = await cabinet.create();
     let mimeType;
     for (let done = 0; done < sizeBytes; done += CHUNK_BYTES) {
@@ -81,28 +76,23 @@ export function createAttachments({
   }
 
   /** A lock leaves the pick unsettled, to be attached after the next unlock. */
-  async function finish(pick, { signal: cancel, onProgress } = {}) {
+  async function finish(pick, controls) {
     // Waited for outside the job, so that an open picker cannot hold up a lock.
     await Promise.allSettled([pick.file]);
-    return jobs.run(async signal => {
+    return jobs.run(async job => {
       let interrupted = false;
       try {
         const picked = await pick.file;
-        return (
-          picked &&
-          (await cabinet.hold(() =>
-            store(pick, picked, { signal, onProgress }),
-          ))
-        );
+        return picked && (await cabinet.hold(() => store(pick, picked, job)));
       } catch (error) {
-        interrupted = error.code === 'cancelled' && !cancel?.aborted;
+        interrupted = error.code === 'cancelled' && !controls?.signal?.aborted;
         throw error;
       } finally {
         if (!interrupted) {
           await scratch.settle(pick);
         }
       }
-    }, cancel);
+    }, controls);
   }
 
   const waiting = scratch.unsettledPicks().filter(({ sessionId }) => sessionId);
@@ -128,9 +118,8 @@ export function createAttachments({
     open: createViewing({ db, device, cabinet, scratch, jobs }),
 
     remove: id =>
-      jobs.run(async () => {
-        await changes.commit(sql => deleteRow(sql, 'attachments', id));
-        await cabinet.sweep();
-      }),
+      cabinet.sweepAfter(() =>
+        changes.commit(sql => deleteRow(sql, 'attachments', id)),
+      ),
   };
 }

@@ -1,11 +1,9 @@
 import { selectRow } from '../../db/rows';
 import { viewerFileName } from '../../rules/attachment';
-import { createPace } from '../pace';
 
 /** Gives `open(id)`, which shows a decrypted copy and removes it afterwards. */
 export function createViewing({ db, device, cabinet, scratch, jobs }) {
-  async function decrypt(attachment, path, { signal, onProgress }) {
-    const pace = createPace(device, signal);
+  async function decrypt(attachment, path, { pace, onProgress }) {
     const reader = await cabinet.open(attachment);
     let done = 0;
     for (let bytes; (bytes = await reader.next()); done += bytes.length) {
@@ -15,16 +13,13 @@ export function createViewing({ db, device, cabinet, scratch, jobs }) {
     }
   }
 
-  return async function open(id, { signal: cancel, onProgress } = {}) {
+  return async function open(id, controls) {
     const attachment = await db.read(sql => selectRow(sql, 'attachments', id));
     const folder = await scratch.newViewFolder();
     const path = `${folder}/${viewerFileName(attachment)}`;
     const onClose = () => scratch.remove(folder);
     try {
-      await jobs.run(
-        signal => decrypt(attachment, path, { signal, onProgress }),
-        cancel,
-      );
+      await jobs.run(job => decrypt(attachment, path, job), controls);
       // Outside the job, so that a viewer that never answers cannot hold up a lock.
       await device.viewer.open(path, {
         name: attachment.fileName,

@@ -10,7 +10,6 @@ import {
   backupsAmong,
 } from '../../rules/backup';
 import { randomHex } from '../ids';
-import { createPace } from '../pace';
 import { pinSettings } from './header';
 import { pack, takeSnapshot } from './pack';
 import { createRestore } from './restore';
@@ -36,9 +35,8 @@ export function createBackup(parts) {
     return opened.drive;
   }
 
-  async function backUp(signal, onProgress) {
+  async function backUp({ signal, pace, onProgress }) {
     const drive = await reachDrive();
-    const pace = createPace(device, signal);
     const snapshot = await db.read(sql => takeSnapshot(sql, pace));
     const { practiceId, changeCount } = snapshot.settings;
     const createdAt = clock.now();
@@ -156,11 +154,8 @@ export function createBackup(parts) {
       return backupsAmong(await (await reachDrive()).list(), practiceId);
     },
 
-    backUp: ({ signal: cancel, onProgress } = {}) =>
-      jobs.run(
-        signal => cabinet.hold(() => backUp(signal, onProgress)),
-        cancel,
-      ),
+    backUp: controls =>
+      jobs.run(job => cabinet.hold(() => backUp(job)), controls),
 
     ...createRestore({ ...parts, reachDrive }),
   };

@@ -2,7 +2,6 @@ import { CONSTRAINT_BROKEN } from '../../db/queue';
 import { selectSettings, updateSettings } from '../../db/settings';
 import { Failure } from '../../ports/Failure';
 import { readCode } from '../../rules/backup';
-import { createPace } from '../pace';
 import { preferencesOf } from '../settings';
 import { HEADER_BYTES, openHeader } from './header';
 import { ensure } from './records';
@@ -12,12 +11,11 @@ export function createRestore({ db, device, cabinet, jobs, reachDrive }) {
   const { crypto, files } = device;
 
   /** New files go beside the old ones; one transaction then swaps every row. */
-  async function restore(unlocked, signal, onProgress) {
+  async function restore(unlocked, { signal, pace, onProgress }) {
     const { backup, secrets } = unlocked;
     if ((await files.freeSpace()) < backup.sizeBytes) {
       throw new Failure('storageFull');
     }
-    const pace = createPace(device, signal);
     const contents = await unpack(
       downloadRecords(unlocked, {
         crypto,
@@ -64,12 +62,9 @@ export function createRestore({ db, device, cabinet, jobs, reachDrive }) {
     },
 
     /** Replaces every record. The app must be locked afterwards, to start from them afresh. */
-    restore: (unlocked, { signal: cancel, onProgress } = {}) =>
+    restore: (unlocked, controls) =>
       jobs
-        .run(
-          signal => cabinet.hold(() => restore(unlocked, signal, onProgress)),
-          cancel,
-        )
+        .run(job => cabinet.hold(() => restore(unlocked, job)), controls)
         .catch(cause => {
           throw ['fileDamaged', CONSTRAINT_BROKEN].includes(cause.code)
             ? new Failure('backupDamaged', { cause })

@@ -3,11 +3,10 @@ import { selectEntriesBetween } from '../../db/entries';
 import { selectClientPayments } from '../../db/payments';
 import { selectClientSessions } from '../../db/sessions';
 import { createFormats } from '../../i18n/formats';
-import { Failure } from '../../ports/Failure';
+import { Failure, wasCalledOff } from '../../ports/Failure';
 import { dayOf } from '../../rules/days';
 import { exportFileName } from '../../rules/export';
 import { MINUTE } from '../../rules/session';
-import { createPace } from '../pace';
 import { caseHistoryRows } from './caseHistory';
 import { statementRows } from './statement';
 
@@ -18,13 +17,11 @@ const LETTER_REGIONS = 'US CA MX PH CL CO CR DO GT NI PA PR SV VE BZ'.split(
 const SHARE_GRACE_MS = 2 * MINUTE;
 
 function asExportFailure(cause) {
-  throw ['cancelled', 'locked'].includes(cause.code)
-    ? cause
-    : new Failure('exportFailed', { cause });
+  throw wasCalledOff(cause) ? cause : new Failure('exportFailed', { cause });
 }
 
 export function createExports({ db, device, settings, scratch, jobs }) {
-  async function build(clientId, options, { signal, onProgress }) {
+  async function build(clientId, options, { pace, onProgress }) {
     const range = [
       options.firstDay || '0000-01-01',
       options.lastDay || '9999-12-31',
@@ -61,7 +58,7 @@ export function createExports({ db, device, settings, scratch, jobs }) {
           : 'A4',
         password: options.password,
       },
-      { device, pace: createPace(device, signal), onProgress },
+      { device, pace, onProgress },
     );
     return {
       ...sealed,
@@ -77,17 +74,19 @@ export function createExports({ db, device, settings, scratch, jobs }) {
       await device.share.open(`${folder}/${fileName}`, 'application/pdf');
       stillBeingRead = device.share.answersEarly;
     } finally {
-      await (stillBeingRead
-        ? setTimeout(() => scratch.remove(folder), SHARE_GRACE_MS)
-        : scratch.remove(folder));
+      if (stillBeingRead) {
+        setTimeout(() => scratch.remove(folder), SHARE_GRACE_MS);
+      } else {
+        await scratch.remove(folder);
+      }
     }
   }
 
   return {
     /** An encrypted PDF in memory: `{ fileName, bytes }`, and the characters `missing` from its fonts. */
-    build: (clientId, options, { signal: cancel, onProgress } = {}) =>
+    build: (clientId, options, controls) =>
       jobs
-        .run(signal => build(clientId, options, { signal, onProgress }), cancel)
+        .run(job => build(clientId, options, job), controls)
         .catch(asExportFailure),
 
     share: pdf => share(pdf).catch(asExportFailure),
